@@ -1,0 +1,5 @@
+export type HapticFeedback = "success" | "error" | "selection";
+
+export type HapticsService = {
+  playFeedback(feedback: HapticFeedback): void;
+};
