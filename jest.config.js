@@ -1,0 +1,71 @@
+/** Packages published only as ES modules, which Jest cannot load untransformed. */
+const ES_MODULE_PACKAGES = [
+  "cmu-pronouncing-dictionary",
+  "entities",
+  "fast-check",
+  "kysely",
+  "pure-rand",
+];
+
+/** Packages whose React Native entry point needs Babel. Each name is a prefix. */
+const REACT_NATIVE_PACKAGES = [
+  "@expo",
+  "@gorhom",
+  "@react-native",
+  "@reduxjs",
+  "@shopify",
+  "expo",
+  "i18next",
+  "immer",
+  "react-i18next",
+  "react-native",
+  "react-redux",
+  "standard-navigation",
+  "ts-fsrs",
+];
+
+const nodeProject = {
+  testEnvironment: "node",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: { "\\.[jt]sx?$": "<rootDir>/test/support/esbuild-transformer.js" },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
+};
+
+function createScreenProject(platform) {
+  const { watchPlugins, maxWorkers, passWithNoTests, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/screens/**/*.test.{ts,tsx}"],
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/support/set-up-screen-tests.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join("|")})`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+/** @type {import("jest").Config} */
+module.exports = {
+  // The first screen test of a run also waits for Babel to transform React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(screens|e2e)/"],
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+    {
+      ...nodeProject,
+      displayName: "e2e",
+      testMatch: ["<rootDir>/test/e2e/**/*.test.ts"],
+    },
+  ],
+};
