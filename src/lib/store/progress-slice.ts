@@ -1,3 +1,29 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
-export const progressSlice = createSlice({ name: "progress", initialState: {}, reducers: {} });
+import { createEmptyProgress, mergeProgress, type Progress } from "@/protocol/progress";
+
+type ProgressState = {
+  /** The account that `records` belongs to. */
+  accountId?: string;
+  /** The storage partition that takes new records. Absent until they are loaded. */
+  partitionId?: string;
+  /** Every schedule and day counter, and at least the test records that screens show. */
+  records: Progress;
+};
+
+const initialState: ProgressState = { records: createEmptyProgress() };
+
+export const progressSlice = createSlice({
+  name: "progress",
+  initialState,
+  reducers: {
+    progressCleared: () => initialState,
+    progressLoaded: (_state, action: PayloadAction<ProgressState>) => action.payload,
+    progressMerged(state, action: PayloadAction<Progress>) {
+      // Merging the draft would create a proxy for every record.
+      state.records = mergeProgress(original(state.records) ?? state.records, action.payload);
+    },
+  },
+});
+
+export const { progressCleared, progressLoaded, progressMerged } = progressSlice.actions;

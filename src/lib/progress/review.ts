@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfDay } from "date-fns/endOfDay";
+import { minBy, orderBy } from "es-toolkit";
+
+import type { ReviewSchedule } from "@/protocol/progress";
+import { convertWordToItem, type StudyItem } from "@/src/lib/content/study-item";
+import { findWord, getLevelWords, LEVELS } from "@/src/lib/content/words";
+import type { QuizSource } from "@/src/lib/quiz/quiz-types";
+
+export const MAX_REVIEW_SIZE = 20;
+const MAX_STUDIED_DISTRACTOR_COUNT = 200;
+
+export function listDueSchedules(schedules: ReviewSchedule[], today: number): ReviewSchedule[] {
+  const dueLimit = endOfDay(today).getTime();
+  return schedules.filter((schedule) => schedule.dueAt <= dueLimit);
+}
+
+/** Returns 0 when a word is due, 1 for tomorrow, and `undefined` without any schedule. */
+export function countDaysUntilReview(schedules: ReviewSchedule[], today: number) {
+  const next = minBy(schedules, (schedule) => schedule.dueAt);
+  return next && Math.max(0, differenceInCalendarDays(next.dueAt, today));
+}
+
+function findBundledWord({ word }: ReviewSchedule) {
+  return word.source === "toeic" && word.sourceId ? findWord(word.sourceId) : undefined;
+}
+
+/** Adds the bundled pronunciation, narration and example wherever the stored text matches. */
+export function convertScheduleToItem(schedule: ReviewSchedule): StudyItem {
+  const { word } = schedule;
+  const bundled = findBundledWord(schedule);
+  if (bundled?.headword !== word.headword) return word;
+
+  const item = { ...convertWordToItem(bundled), meaning: word.meaning };
+  if (word.example === undefined) return item;
+  return {
+    ...item,
+    example: word.example,
+    exampleTranslation: undefined,
+    sentenceAudio: undefined,
+  };
+}
+
+/**
+ * Returns the review of `today`: the words that have been due longest. Recently tested words and
+ * one TOEIC level supply the distractors, so a review of a single word has every choice.
+ */
+export function createReviewSource(
+  schedules: ReviewSchedule[],
+  today: number,
+): Omit<QuizSource, "title"> {
+  const due = orderBy(listDueSchedules(schedules, today), ["dueAt"], ["asc"]).slice(
+    0,
+    MAX_REVIEW_SIZE,
+  );
+  const studied = orderBy(schedules, ["reviewedAt"], ["desc"])
+    .slice(0, MAX_STUDIED_DISTRACTOR_COUNT)
+    .filter((schedule) => !due.includes(schedule));
+  const level = due.map(findBundledWord).find(Boolean)?.level ?? LEVELS[0];
+
+  const items = due.map(convertScheduleToItem);
+  const pool = [
+    ...items,
+    ...studied.map(convertScheduleToItem),
+    ...getLevelWords(level).map(convertWordToItem),
+  ];
+  return { scope: "review", scopeId: "daily", items, pool };
+}
