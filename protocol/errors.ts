@@ -105,3 +105,10 @@ export function parseRequestPart<Output>(schema: z.ZodType<Output>, value: unkno
   const issues = getValidationIssues(result.error).slice(0, MAX_REPORTED_ISSUE_COUNT);
   throw new ProtocolError("invalid_request", { issues });
 }
+
+/** The error for a body that is not valid JSON or not valid gzip. */
+export function createMalformedBodyError(): ProtocolError {
+  return new ProtocolError("invalid_request", {
+    issues: [{ path: "body", code: "invalid_value" }],
+  });
+}

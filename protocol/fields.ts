@@ -27,6 +27,14 @@ export function createRequiredTextSchema(maxLength: number) {
   return createTextSchema(maxLength).min(1, "required");
 }
 
+/** Truncates an oversized array first, so that refusing it costs no more than a full one. */
+export function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxCount: number) {
+  return z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxCount + 1) : value),
+    z.array(itemSchema).max(maxCount, "too_many"),
+  );
+}
+
 /** The UUID of a user, wordbook, entry or commit. */
 export const idSchema = z.guid().toLowerCase();
 /** An identifier that a device generates: `clientId` or `mutationId`. */

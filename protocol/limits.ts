@@ -16,6 +16,8 @@ export const MAX_MUTATIONS_PER_REQUEST = 500;
 export const MAX_GRANTS_PER_REQUEST = 500;
 /** Applies after decompression, and holds a full batch of maximum-length entries. */
 export const MAX_BODY_BYTES = 10 * 1024 * 1024;
+/** The limit on routes that need no token. */
+export const MAX_PUBLIC_BODY_BYTES = 16 * 1024;
 
 /** An appended entry's position is the highest live position (0 if none) plus this step. */
 export const POSITION_STEP = 1024;

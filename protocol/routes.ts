@@ -17,6 +17,7 @@ import {
 } from "./accounts";
 import { wordbookEntrySchema } from "./entries";
 import { idSchema } from "./fields";
+import { progressBatchSchema, progressSchema } from "./progress";
 import {
   changesQuerySchema,
   revisionSchema,
@@ -159,6 +160,23 @@ export const ROUTES = {
     path: "/wordbooks/:id/deleted-entries",
     params: wordbookParamsSchema,
     response: z.object({ entries: z.array(wordbookEntrySchema) }),
+  },
+
+  saveBackup: {
+    method: "POST",
+    path: "/backup",
+    body: z.object({ progress: progressBatchSchema }),
+    response: z.object({ backedUpAt: z.string() }),
+  },
+  getBackup: {
+    method: "GET",
+    path: "/backup",
+    response: z.object({
+      /** The owned wordbooks. `getChanges` returns their entries. */
+      wordbooks: z.array(wordbookSummarySchema),
+      progress: progressSchema,
+      backedUpAt: z.string().optional(),
+    }),
   },
 } as const satisfies Record<string, Route>;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { savedTextSchema, wordbookEntrySchema } from "./entries";
-import { deviceIdSchema, idSchema, versionSchema } from "./fields";
+import { createListSchema, deviceIdSchema, idSchema, versionSchema } from "./fields";
 import { MAX_GRANTS_PER_REQUEST, MAX_MUTATIONS_PER_REQUEST } from "./limits";
 import { mutationSchema, outcomeSchema, wordbookNameSchema } from "./mutations";
 import { grantRoleSchema, roleSchema, type WordbookAction } from "./roles";
@@ -36,11 +36,7 @@ export const syncRequestSchema = z
     commitId: idSchema.optional(),
     shouldCreate: z.boolean().optional(),
     name: wordbookNameSchema.optional(),
-    // The length is checked first, so that an oversized array is not validated item by item.
-    mutations: z
-      .array(z.unknown())
-      .max(MAX_MUTATIONS_PER_REQUEST, "too_many")
-      .pipe(z.array(mutationSchema)),
+    mutations: createListSchema(mutationSchema, MAX_MUTATIONS_PER_REQUEST),
   })
   .refine((request) => !request.shouldCreate || request.name !== undefined, {
     path: ["name"],
@@ -71,10 +67,8 @@ export type Grant = z.infer<typeof grantSchema>;
 
 export const setGrantsRequestSchema = z.object({
   grantsVersion: versionSchema,
-  grants: z
-    .array(grantSchema)
-    .min(1, "required")
-    .max(MAX_GRANTS_PER_REQUEST, "too_many")
+  grants: createListSchema(grantSchema, MAX_GRANTS_PER_REQUEST)
+    .refine((grants) => grants.length > 0, "required")
     .refine((grants) => new Set(grants.map(({ userId }) => userId)).size === grants.length),
 });
 export type SetGrantsRequest = z.infer<typeof setGrantsRequestSchema>;
