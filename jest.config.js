@@ -66,6 +66,8 @@ module.exports = {
       ...nodeProject,
       displayName: "e2e",
       testMatch: ["<rootDir>/test/e2e/**/*.test.ts"],
+      globalSetup: "<rootDir>/test/support/browser/global-setup.ts",
+      globalTeardown: "<rootDir>/test/support/browser/global-teardown.ts",
     },
   ],
 };
