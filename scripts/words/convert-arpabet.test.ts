@@ -7,6 +7,7 @@ test.each([
   ["splits an illegal onset cluster", "AH0 D V AY1 Z", "ədˈvaɪz"],
   ["demotes the first of two primary stresses", "OW1 V ER0 N AY1 T", "ˌoʊvərˈnaɪt"],
   ["omits secondary stress on a weak prefix", "IH2 N K R IY1 S", "ɪnˈkris"],
+  ["omits secondary stress after the primary stress", "B AA1 R OW2", "ˈbɑroʊ"],
 ])("%s", (_, pronunciation, expected) => {
   expect(convertArpabetToIpa(pronunciation)).toBe(expected);
 });

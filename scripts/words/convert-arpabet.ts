@@ -49,8 +49,9 @@ function convertPhoneme({ symbol, stress }: Phoneme): string {
 }
 
 /**
- * Returns the stress mark of `vowel`. The last of several primary stresses stays primary. The
- * secondary stress that the dictionary puts on a weak prefix or a final -y is omitted.
+ * Returns the stress mark of `vowel`. The last of several primary stresses stays primary. As in
+ * learners' dictionaries, secondary stress is unmarked on a weak prefix, on a final -y and directly
+ * after the primary stress.
  */
 function getStressMark(vowel: Phoneme, phonemes: Phoneme[]): string {
   const vowels = phonemes.filter(({ stress }) => stress !== undefined);
@@ -62,7 +63,7 @@ function getStressMark(vowel: Phoneme, phonemes: Phoneme[]): string {
 
   const isWeakPrefix = vowel.symbol === "IH" && index === primaryIndex - 1;
   const isFinalY = vowel.symbol === "IY" && vowel === phonemes.at(-1);
-  return isWeakPrefix || isFinalY ? "" : "ˌ";
+  return isWeakPrefix || isFinalY || index === primaryIndex + 1 ? "" : "ˌ";
 }
 
 /** Converts one word's ARPAbet pronunciation to IPA with stress marks at syllable onsets. */
