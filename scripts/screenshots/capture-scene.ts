@@ -1,6 +1,6 @@
 import type { Page } from "playwright-core";
 import type { Harness } from "@/test/support/browser/harness";
-import { createTranslator } from "@/test/support/translator";
+import { createI18n } from "@/src/lib/i18n/create-i18n";
 import type { Variant } from "./options";
 import type { Scene } from "./scene";
 
@@ -12,7 +12,7 @@ export async function captureScene(harness: Harness, scene: Scene, variant: Vari
   const device = await harness.openDevice({ ...scene, ...variant });
   const { language } = variant;
   try {
-    await scene.interact?.({ ...device, harness, language, t: createTranslator(language) });
+    await scene.interact?.({ ...device, harness, language, t: createI18n(language).t });
   } finally {
     await waitUntilSettled(device.page);
     await device.page.screenshot({ path });

@@ -1,11 +1,13 @@
+import type { TFunction } from "i18next";
+import type { Language } from "@/src/lib/i18n/language";
 import type { Device, DeviceOptions } from "@/test/support/browser/device";
 import type { Harness } from "@/test/support/browser/harness";
 
 export type SceneContext = Device & {
   harness: Harness;
-  language: "en" | "ja";
-  /** Translates a key such as "home.title" into the language being captured. */
-  t(key: string, values?: Record<string, unknown>): string;
+  language: Language;
+  /** Translates into the language being captured. */
+  t: TFunction;
 };
 
 /** One screen in one state. A file in scenes/ exports `scenes: Scene[]`. */

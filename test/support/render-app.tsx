@@ -1,5 +1,5 @@
 import { renderRouter } from "expo-router/testing-library";
-import { AppProviders } from "@/src/register-app";
+import { AppProviders } from "@/src/lib/components/shell/app-providers";
 import { createFakeServices, type FakeServices } from "@/test/fakes/services";
 import { seedStorage, type Seed } from "./seed-storage";
 
