@@ -1,6 +1,7 @@
 import { findAvailablePort } from "@/dev/addresses";
 import { fetchBundle } from "@/dev/preview/bundle";
 import { startPreviewServer } from "@/dev/preview/server";
+import { startTestServer } from "@/test/server/support/start-test-server";
 import { getBundleSource } from "./bundler";
 import { openDevice, type DeviceOptions } from "./device";
 import { launchChromium } from "./launch-chromium";
@@ -11,23 +12,26 @@ export type Harness = Awaited<ReturnType<typeof startHarness>>;
 export async function startHarness() {
   const { metroUrl, mode } = getBundleSource();
   const bundle = await fetchBundle(metroUrl, mode);
-  const port = await findAvailablePort();
-  const preview = await startPreviewServer({
-    port,
-    metroUrl,
-    apiUrl: `http://127.0.0.1:${await findAvailablePort()}`,
-    mode,
-    bundle,
-  });
   const browser = await launchChromium();
+  const port = await findAvailablePort();
+  const previewUrl = `http://localhost:${port}`;
+  const api = await startTestServer({
+    PUBLIC_URL: `${previewUrl}/api`,
+    APP_LINK_BASE: `${previewUrl}/`,
+  }).catch(async (error) => {
+    await browser.close();
+    throw error;
+  });
+  const preview = await startPreviewServer({ port, metroUrl, apiUrl: api.url, mode, bundle });
 
   return {
+    api,
     browser,
-    previewUrl: preview.url,
-    openDevice: (options: DeviceOptions = {}) => openDevice(browser, preview.url, options),
+    previewUrl,
+    openDevice: (options: DeviceOptions = {}) => openDevice(browser, previewUrl, options),
     async stop() {
       await browser.close();
-      await preview.stop();
+      await Promise.all([preview.stop(), api.stop()]);
     },
   };
 }
