@@ -25,11 +25,15 @@ export function createPersistence(storage: KeyValueStorage, listener: Persistenc
   const unreadableKeys = new Set<string>();
   let isFormatSupported = true;
 
+  function reportUnreadableKey(key: string) {
+    unreadableKeys.add(key);
+    listener.onUnreadableKeysChange([...unreadableKeys]);
+  }
+
   function parseValue<Value>(key: string, text: string, schema: ZodType<Value>): ReadResult<Value> {
     const [, result] = attempt(() => schema.safeParse(JSON.parse(text)));
     if (result?.success) return { status: "loaded", value: result.data };
-    unreadableKeys.add(key);
-    listener.onUnreadableKeysChange([...unreadableKeys]);
+    reportUnreadableKey(key);
     return { status: "unreadable" };
   }
 
@@ -63,6 +67,7 @@ export function createPersistence(storage: KeyValueStorage, listener: Persistenc
   return {
     listKeys,
     readValues,
+    reportUnreadableKey,
     runWrite,
     retryFailedWrites: queue.retryFailedWrites,
 

@@ -1,12 +1,10 @@
-import { Mutex } from "es-toolkit";
+import { createLock } from "./lock";
 
 type Write = () => Promise<void>;
 
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
-
 /** Runs writes one at a time and keeps each failed write until a write of its key succeeds. */
 export function createWriteQueue(onFailedKeysChange: (keys: string[]) => void) {
-  const mutex = new Mutex();
+  const runExclusively = createLock();
   const failedWrites = new Map<string, Write>();
 
   async function attemptWrite(key: string, write: Write): Promise<boolean> {
@@ -19,15 +17,6 @@ export function createWriteQueue(onFailedKeysChange: (keys: string[]) => void) {
     }
     if (failedWrites.delete(key)) onFailedKeysChange([...failedWrites.keys()]);
     return true;
-  }
-
-  async function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await task();
-    } finally {
-      mutex.release();
-    }
   }
 
   return {

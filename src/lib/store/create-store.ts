@@ -1,6 +1,10 @@
 import { configureStore } from "@reduxjs/toolkit";
+import { createLock } from "@/src/lib/persistence/lock";
 import { createPersistence } from "@/src/lib/persistence/persistence";
+import { createWordbookRepository } from "@/src/lib/persistence/wordbook-repository";
 import type { Services } from "@/src/lib/services/services";
+import { cloudApi } from "@/src/lib/sync/cloud-api";
+import { createTaskCoalescer } from "@/src/lib/sync/task-coalescer";
 import { rootReducer } from "./root-reducer";
 import { setFailedKeys, setUnreadableKeys } from "./storage-slice";
 import type { ThunkDependencies } from "./thunk";
@@ -13,7 +17,15 @@ export function createStore(services: Services) {
     onFailedKeysChange: (keys) => void store.dispatch(setFailedKeys(keys)),
     onUnreadableKeysChange: (keys) => void store.dispatch(setUnreadableKeys(keys)),
   });
-  const extraArgument: ThunkDependencies = { services, persistence };
+  const extraArgument: ThunkDependencies = {
+    services,
+    persistence,
+    wordbookRepository: createWordbookRepository(persistence),
+    wordbookLock: createLock(),
+    grantLock: createLock(),
+    coalesceSync: createTaskCoalescer(),
+    subscribeToState: (listener) => store.subscribe(listener),
+  };
 
   const store = configureStore({
     reducer: rootReducer,
@@ -24,7 +36,7 @@ export function createStore(services: Services) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(cloudApi.middleware),
   });
   return store;
 }

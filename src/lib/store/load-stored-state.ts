@@ -1,7 +1,11 @@
+import { loadDevice } from "@/src/lib/sync/device";
+import { loadNotices } from "@/src/lib/sync/notices";
+import { loadSession } from "@/src/lib/sync/session";
 import { loadProgress } from "./progress-thunks";
 import { loadSettings } from "./settings-slice";
 import { setStorageStatus } from "./storage-slice";
 import type { AppThunk } from "./thunk";
+import { loadWordbooks } from "./wordbook-thunks";
 
 /** Loads what start-up needs and sets the storage status. Dispatch it again after "failed". */
 export function loadStoredState(): AppThunk<Promise<void>> {
@@ -13,6 +17,10 @@ export function loadStoredState(): AppThunk<Promise<void>> {
         return;
       }
       await dispatch(loadSettings());
+      await dispatch(loadDevice());
+      await dispatch(loadSession());
+      await dispatch(loadWordbooks());
+      await dispatch(loadNotices());
       await dispatch(loadProgress());
       dispatch(setStorageStatus("ready"));
     } catch {
