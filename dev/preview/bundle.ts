@@ -20,9 +20,7 @@ export async function fetchBundle(metroUrl: string, mode: BundleMode) {
   );
   const body = await buffer(response);
   if (response.statusCode !== 200) {
-    throw new Error(
-      `Bundling failed with status ${response.statusCode}: ${body.subarray(0, 1500)}`,
-    );
+    throw new Error(`Bundling failed: ${JSON.parse(body.toString()).message}`);
   }
   return body;
 }
