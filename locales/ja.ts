@@ -13,7 +13,14 @@ import synonyms from "./ja/synonyms.json";
 import wordbooks from "./ja/wordbooks.json";
 import type { en } from "./en";
 
-export const ja: typeof en = {
+/** Japanese has no singular form, so it omits the English `_one` keys. */
+type WithoutSingular<Messages> = Messages extends string | unknown[]
+  ? Messages
+  : {
+      [Key in keyof Messages as Exclude<Key, `${string}_one`>]: WithoutSingular<Messages[Key]>;
+    };
+
+export const ja: WithoutSingular<typeof en> = {
   account,
   common,
   dictionary,

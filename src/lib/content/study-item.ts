@@ -1,4 +1,4 @@
-import type { EntrySource } from "@/protocol/entry-source";
+import type { EntrySource } from "@/protocol/entries";
 import type { PartOfSpeech, Word } from "./words";
 
 /** A word as cards, tests, the reading player and the wordbook picker use it, whatever its source. */

@@ -1,0 +1,5 @@
+import { NotFoundScreen } from "@/src/lib/components/not-found-screen";
+
+export default function NotFoundRoute() {
+  return <NotFoundScreen />;
+}

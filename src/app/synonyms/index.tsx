@@ -1,0 +1,77 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "@/src/lib/components/button";
+import { EmptyState } from "@/src/lib/components/empty-state";
+import { ListCell } from "@/src/lib/components/list-cell";
+import { LIST_CONTENT_STYLE, Screen } from "@/src/lib/components/screen";
+import { SearchField } from "@/src/lib/components/search-field";
+import { SegmentedControl } from "@/src/lib/components/segmented-control";
+import { SynonymSetRow } from "@/src/lib/components/synonyms/synonym-set-row";
+import { searchSynonymSets } from "@/src/lib/content/search-synonyms";
+import {
+  getSynonymSets,
+  SYNONYM_CATEGORIES,
+  type SynonymCategory,
+} from "@/src/lib/content/synonyms";
+
+export default function SynonymSetsRoute() {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const [category, setCategory] = useState<SynonymCategory | "all">("all");
+  const isSearching = query.trim() !== "";
+  const sets = isSearching
+    ? searchSynonymSets(query)
+    : getSynonymSets().filter((set) => category === "all" || set.category === category);
+
+  return (
+    <Screen
+      title={t("synonyms.title")}
+      helpKey="synonyms.help.list"
+      isScrollable={false}
+      footer={
+        <>
+          {!isSearching && (
+            <SegmentedControl
+              label={t("synonyms.partOfSpeech")}
+              options={(["all", ...SYNONYM_CATEGORIES] as const).map((value) => ({
+                value,
+                label: t(`synonyms.categories.${value}`),
+              }))}
+              value={category}
+              onChange={setCategory}
+            />
+          )}
+          <SearchField value={query} placeholder={t("synonyms.search")} onChangeText={setQuery} />
+        </>
+      }
+    >
+      {sets.length === 0 ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <EmptyState icon="magnify" message={t("synonyms.noResults")}>
+            <Button variant="tonal" label={t("synonyms.showAll")} onPress={() => setQuery("")} />
+          </EmptyState>
+        </ScrollView>
+      ) : (
+        <FlashList
+          key={isSearching ? "search" : category}
+          data={sets}
+          keyExtractor={(set) => set.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          renderItem={({ item, index }) => (
+            <ListCell isFirst={index === 0} isLast={index === sets.length - 1}>
+              <SynonymSetRow set={item} />
+            </ListCell>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { usePalette } from "@/src/lib/contexts/theme-context";
+import type { ColorName } from "@/src/lib/theme/palette";
+import {
+  JAPANESE_FONTS,
+  JAPANESE_RUN_PATTERN,
+  LATIN_FONTS,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from "@/src/lib/theme/typography";
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  isCentered?: boolean;
+};
+
+export function AppText({
+  variant = "body",
+  weight = TEXT_VARIANTS[variant].weight,
+  color = "text",
+  isCentered,
+  style,
+  children,
+  ...textProps
+}: Props) {
+  const palette = usePalette();
+  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+  const variantStyle = {
+    fontSize,
+    lineHeight,
+    fontFamily: LATIN_FONTS[weight],
+    color: palette[color],
+  };
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, variantStyle, isCentered && styles.centered, style]}
+      {...textProps}
+    >
+      {Children.map(children, (child) => applyJapaneseFont(child, weight))}
+    </Text>
+  );
+}
+
+/** The system's fallback font can draw kanji in Chinese shapes, so Japanese runs name their own. */
+function applyJapaneseFont(child: ReactNode, weight: FontWeight): ReactNode {
+  if (typeof child !== "string" || !JAPANESE_RUN_PATTERN.test(child)) return child;
+
+  return child.split(JAPANESE_RUN_PATTERN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <Text key={index} style={{ fontFamily: JAPANESE_FONTS[weight] }}>
+        {run}
+      </Text>
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  centered: { textAlign: "center" },
+});

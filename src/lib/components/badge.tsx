@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "@/src/lib/contexts/theme-context";
+import { TONE_COLORS, type Tone } from "@/src/lib/theme/palette";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+
+type Props = {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+};
+
+export function Badge({ label, tone = "neutral", icon }: Props) {
+  const palette = usePalette();
+  const { foreground, background } = TONE_COLORS[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: palette[background] }]}>
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <AppText variant="tag" color={foreground} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 8,
+  },
+  label: { flexShrink: 1 },
+});

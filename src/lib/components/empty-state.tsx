@@ -1,0 +1,58 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "@/src/lib/contexts/theme-context";
+import { TONE_COLORS, type Tone } from "@/src/lib/theme/palette";
+import { AppText } from "./app-text";
+import { CardRingIllustration } from "./card-ring-illustration";
+import { Icon, type IconName } from "./icon";
+
+type Props = PropsWithChildren<{
+  message: string;
+  title?: string;
+  /** Replaces the app's mark with a smaller picture. */
+  icon?: IconName;
+  tone?: Exclude<Tone, "neutral">;
+}>;
+
+/** A picture, a sentence and, as children, the buttons of the next action. */
+export function EmptyState({ message, title, icon, tone = "primary", children }: Props) {
+  const palette = usePalette();
+  const { foreground, background } = TONE_COLORS[tone];
+  const size = icon ? 112 : 200;
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[styles.circle, { width: size, height: size, backgroundColor: palette[background] }]}
+      >
+        {icon ? (
+          <Icon name={icon} size={52} color={foreground} />
+        ) : (
+          <CardRingIllustration width={156} />
+        )}
+      </View>
+      <View style={styles.text}>
+        {!!title && (
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          variant={title ? "body" : "lead"}
+          color={title ? "textSecondary" : "text"}
+          isCentered
+        >
+          {message}
+        </AppText>
+      </View>
+      {!!children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 16 },
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: 100 },
+  text: { maxWidth: 320, gap: 6 },
+  actions: { minWidth: 200, maxWidth: "100%", gap: 8 },
+});

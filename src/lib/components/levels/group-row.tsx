@@ -1,0 +1,50 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { createSourceLink } from "@/src/lib/content/word-source-links";
+import type { WordGroup } from "@/src/lib/content/words";
+import { useAppSelector } from "@/src/lib/store/hooks";
+import { selectLastScore } from "@/src/lib/store/progress-selectors";
+import { Button } from "../button";
+import { ListRow } from "../list-row";
+import { ScoreRing } from "../score-ring";
+
+const PREVIEW_WORD_COUNT = 6;
+
+type Props = { group: WordGroup; isUpNext: boolean };
+
+export function GroupRow({ group, isUpNext }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const percent = useAppSelector((state) => selectLastScore(state, "level", group.id));
+  const title = t("common.groupTitle", { level: group.level, groupNo: group.groupNo });
+  const score = percent === undefined ? t("quiz.notTested") : t("quiz.lastScore", { percent });
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={group.words
+        .slice(0, PREVIEW_WORD_COUNT)
+        .map((word) => word.headword)
+        .join(", ")}
+      subtitleLineCount={1}
+      accessibilityLabel={`${title}, ${score}`}
+      leading={<ScoreRing percent={percent} />}
+      onPress={() => router.navigate(createSourceLink("/study", "level", group.id))}
+      trailing={
+        <Button
+          isCompact
+          variant={isUpNext ? "primary" : "tonal"}
+          label={t("common.test")}
+          accessibilityLabel={t("study.levels.testGroup", { title })}
+          onPress={() => router.navigate(createSourceLink("/test/setup", "level", group.id))}
+          style={styles.testButton}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  testButton: { marginHorizontal: 4 },
+});

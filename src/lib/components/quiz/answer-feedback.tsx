@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { StudyItem } from "@/src/lib/content/study-item";
+import { AppText } from "../app-text";
+import { Button } from "../button";
+import { ExampleText } from "../example-text";
+import { SpeakButton } from "../speak-button";
+
+/** Longer feedback scrolls, so that the question stays visible. */
+const MAX_HEIGHT_FRACTION = 0.3;
+
+type Props = {
+  item: StudyItem;
+  isCorrect: boolean;
+  isLastQuestion: boolean;
+  onNext: () => void;
+};
+
+export function AnswerFeedback({ item, isCorrect, isLastQuestion, onNext }: Props) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+
+  return (
+    <>
+      <ScrollView
+        style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+        contentContainerStyle={styles.feedback}
+      >
+        <View style={styles.text}>
+          <AppText role="alert" variant="label" color={isCorrect ? "success" : "error"}>
+            {t(isCorrect ? "quiz.run.correct" : "quiz.run.incorrect")}
+          </AppText>
+          <AppText variant="heading">
+            {item.headword}
+            <AppText variant="detail" color="textSecondary">{`  ${item.meaning}`}</AppText>
+          </AppText>
+          {!!item.example && <ExampleText example={item.example} headword={item.headword} />}
+          {!!item.exampleTranslation && (
+            <AppText variant="caption" color="textSecondary">
+              {item.exampleTranslation}
+            </AppText>
+          )}
+        </View>
+        <SpeakButton item={item} variant="tonal" />
+      </ScrollView>
+      <Button label={t(isLastQuestion ? "quiz.run.seeResult" : "quiz.run.next")} onPress={onNext} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  feedback: { flexDirection: "row", alignItems: "flex-start", gap: 8, paddingBottom: 4 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { usePalette } from "@/src/lib/contexts/theme-context";
+import { ANIMATION_DURATION_MS } from "@/src/lib/theme/metrics";
+import { AppText } from "./app-text";
+import { Touchable } from "./touchable";
+
+type Props = {
+  label: string;
+  description?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+/** A row that toggles wherever it is pressed. */
+export function SwitchRow({ label, description, isOn, onChange }: Props) {
+  const palette = usePalette();
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText>{label}</AppText>
+        {!!description && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.track, { backgroundColor: isOn ? palette.primary : palette.track }]}>
+        <Animated.View
+          style={[
+            styles.thumb,
+            {
+              backgroundColor: isOn ? palette.onPrimary : palette.textSecondary,
+              transform: [{ translateX: isOn ? 20 : 0 }],
+              transitionProperty: "transform",
+              transitionDuration: ANIMATION_DURATION_MS,
+            },
+          ]}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  track: { width: 48, padding: 3, borderRadius: 14 },
+  thumb: { width: 22, height: 22, borderRadius: 11 },
+});

@@ -1,0 +1,11 @@
+import type { Href } from "expo-router";
+import type { TestScope } from "@/protocol/progress";
+
+/** Links to a screen that works on the words of one group, synonym set, wordbook or review. */
+export function createSourceLink(
+  pathname: "/study" | "/test/setup" | "/player",
+  scope: TestScope,
+  id: string,
+): Href {
+  return { pathname, params: { scope, id } };
+}
