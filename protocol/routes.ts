@@ -17,6 +17,7 @@ import {
 } from "./accounts";
 import { wordbookEntrySchema } from "./entries";
 import { idSchema } from "./fields";
+import { MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES } from "./limits";
 import { progressBatchSchema, progressSchema } from "./progress";
 import {
   changesQuerySchema,
@@ -189,6 +190,10 @@ export type RouteRequest<Name extends RouteName> = {
   >;
 };
 export type RouteResponse<Name extends RouteName> = z.output<(typeof ROUTES)[Name]["response"]>;
+
+export function getMaxBodyBytes(route: Route): number {
+  return route.isPublic ? MAX_PUBLIC_BODY_BYTES : MAX_BODY_BYTES;
+}
 
 type UrlParts = {
   params?: Record<string, string>;

@@ -5,7 +5,6 @@ import fastify from "fastify";
 import { jsonSchemaTransform, serializerCompiler } from "fastify-type-provider-zod";
 
 import { ProtocolError } from "@/protocol/errors";
-import { MAX_BODY_BYTES } from "@/protocol/limits";
 
 import type { Dependencies } from "./dependencies";
 import { compileValidator, sendError } from "./plugins/errors";
@@ -17,7 +16,6 @@ import { registerPageRoutes } from "./routes/pages";
 export async function createServer(dependencies: Dependencies) {
   const { config, database } = dependencies;
   const server = fastify({
-    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60_000,
     trustProxy: config.TRUST_PROXY,
     // An overlong parameter reaches its schema, which names it in the response.
@@ -41,8 +39,10 @@ export async function createServer(dependencies: Dependencies) {
   server.setNotFoundHandler(() => {
     throw new ProtocolError("not_found");
   });
-  server.addHook("onRequest", async (_, reply) => {
+  server.addHook("onSend", async (_, reply) => {
     reply.header("cache-control", "no-store");
+    // A connection that stays alive after its last request would hold up the shutdown.
+    if (!server.server.listening) reply.header("connection", "close");
   });
 
   await server.register(helmet, {

@@ -48,8 +48,8 @@ export function createMailer(config: Config): Mailer {
   return { sendMagicLink };
 }
 
-/** The enhanced status codes 5.1.x report a bad address. Other refusals are relay problems. */
+/** Replies 501 and 5.1.1 to 5.1.3 report a bad address. Other refusals are relay problems. */
 function isUnknownRecipient(error: unknown): boolean {
   const { command, response = "" } = error as { command?: string; response?: string };
-  return command === "RCPT TO" && /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
+  return command === "RCPT TO" && /^(501|5\d\d[ -]5\.1\.[1-3])\b/.test(response);
 }

@@ -4,14 +4,7 @@ import type { Session } from "@/protocol/accounts";
 
 import { createRouteClient } from "./route-client";
 import type { ReceivedMail } from "./smtp-inbox";
-
-const password = "tanren-dev";
-
-export const LOGINS = [
-  { role: "owner", displayName: "Yui", email: "owner@example.com", password },
-  { role: "editor", displayName: "Ken", email: "editor@example.com", password },
-  { role: "reader", displayName: "Mio", email: "reader@example.com", password },
-] as const;
+import { LOGINS } from "./test-logins";
 
 type Word = [headword: string, meaning: string, example: string];
 

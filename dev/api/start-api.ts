@@ -4,8 +4,9 @@ import { parseConfig } from "@/server/config";
 import { startServer } from "@/server/start-server";
 
 import { ensureDatabase, getDevDatabaseUrl } from "./postgresql";
-import { LOGINS, seedAccounts } from "./seed";
+import { seedAccounts } from "./seed";
 import { startSmtpInbox } from "./smtp-inbox";
+import { LOGINS } from "./test-logins";
 
 type Options = {
   port: number;

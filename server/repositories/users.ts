@@ -30,13 +30,17 @@ export function lockUserByEmail(transaction: Database, email: string) {
     .selectFrom("users")
     .selectAll()
     .where("email", "=", email)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 
+/**
+ * Neither mode blocks a foreign key check. PostgreSQL repeats the check of `owner_id` when a
+ * transaction updates a wordbook twice, and "for update" would deadlock with that.
+ */
 export function lockUsers(transaction: Database, ids: string[], mode: "shared" | "exclusive") {
   const query = transaction.selectFrom("users").selectAll().where("id", "in", ids).orderBy("id");
-  return (mode === "shared" ? query.forKeyShare() : query.forUpdate()).execute();
+  return (mode === "shared" ? query.forShare() : query.forNoKeyUpdate()).execute();
 }
 
 export async function createUnusedShareCode(database: Database): Promise<string> {

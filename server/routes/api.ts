@@ -2,8 +2,7 @@ import { pickBy } from "es-toolkit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { errorResponseSchema, ProtocolError } from "@/protocol/errors";
-import { MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES } from "@/protocol/limits";
-import { ROUTES, type Route, type RouteName } from "@/protocol/routes";
+import { getMaxBodyBytes, ROUTES, type Route, type RouteName } from "@/protocol/routes";
 
 import type { Dependencies } from "../dependencies";
 import { createRateLimitHooks } from "../plugins/rate-limits";
@@ -42,7 +41,7 @@ export function registerApiRoutes(server: FastifyInstance, dependencies: Depende
     server.route({
       method: route.method,
       url: route.path,
-      bodyLimit: route.isPublic ? MAX_PUBLIC_BODY_BYTES : MAX_BODY_BYTES,
+      bodyLimit: getMaxBodyBytes(route),
       schema: {
         operationId: name,
         security: route.isPublic ? [] : [{ bearer: [] }],

@@ -2,7 +2,7 @@ import { cloneDeep } from "es-toolkit";
 
 import { parseRequestPart, ProtocolError, type ErrorCode } from "@/protocol/errors";
 import { TOKEN_LIFETIME_MS } from "@/protocol/limits";
-import { ROUTES, type Route, type RouteName } from "@/protocol/routes";
+import { getMaxBodyBytes, ROUTES, type Route, type RouteName } from "@/protocol/routes";
 import { createShareCode } from "@/protocol/share-code";
 
 import { accountHandlers } from "./account-handlers";
@@ -75,7 +75,7 @@ export function createFakeServer(options: Options = {}) {
       const now = getTime();
       const session = authenticate(token ?? "", now);
       if (!session && !route.isPublic) throw new ProtocolError("unauthorized");
-      logEntry.body = parseBody(init.body, headers);
+      logEntry.body = parseBody(init.body, headers, getMaxBodyBytes(route));
       const request = {
         params: route.params && parseRequestPart(route.params, match.params),
         query: route.query && parseRequestPart(route.query, match.query),

@@ -1,7 +1,6 @@
 import { gunzipSync, strFromU8, strToU8 } from "fflate";
 
 import { createMalformedBodyError, ProtocolError } from "@/protocol/errors";
-import { MAX_BODY_BYTES } from "@/protocol/limits";
 import { ROUTES, type RouteName } from "@/protocol/routes";
 
 const ROUTE_PATTERNS = (Object.keys(ROUTES) as RouteName[]).map((name) => ({
@@ -33,7 +32,11 @@ export function parseHeaders(headers: RequestInit["headers"] = {}): Record<strin
   return Object.fromEntries(pairs.map(([name, value]) => [name.toLowerCase(), value]));
 }
 
-export function parseBody(body: RequestInit["body"], headers: Record<string, string>): unknown {
+export function parseBody(
+  body: RequestInit["body"],
+  headers: Record<string, string>,
+  maxBytes: number,
+): unknown {
   const { "content-type": contentType, "content-encoding": encoding = "identity" } = headers;
   if (!body && contentType === undefined) return undefined;
   if (!contentType?.startsWith("application/json") || !["gzip", "identity"].includes(encoding)) {
@@ -42,7 +45,7 @@ export function parseBody(body: RequestInit["body"], headers: Record<string, str
   try {
     const text = decodeBody(body ?? "", encoding);
     // A UTF-16 code unit takes at most 3 bytes, so most bodies need no encoding pass.
-    if (text.length * 3 > MAX_BODY_BYTES && strToU8(text).length > MAX_BODY_BYTES) {
+    if (text.length * 3 > maxBytes && strToU8(text).length > maxBytes) {
       throw new ProtocolError("body_too_large");
     }
     return JSON.parse(text);
