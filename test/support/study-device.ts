@@ -1,6 +1,6 @@
 import { answerQuestion, advanceQuiz, startQuiz } from "@/src/lib/store/quiz-thunks";
 import { selectCurrentQuestion, selectQuizResult } from "@/src/lib/store/quiz-slice";
-import { createStore } from "@/src/lib/store/create-store";
+import { type AppStore, createStore } from "@/src/lib/store/create-store";
 import { exportProgress, loadProgress } from "@/src/lib/store/progress-thunks";
 import { sessionLoaded } from "@/src/lib/store/session-slice";
 import { convertWordToItem } from "@/src/lib/content/study-item";
@@ -17,25 +17,33 @@ export function createGroupSource({ id, level, words }: WordGroup): QuizSource {
   return { scope: "level", scopeId: id, title: id, items: words.map(convertWordToItem), pool };
 }
 
+type IsMissed = (headword: string) => boolean;
+
+/** Answers the rest of a multiple-choice run, missing the questions that `isMissed` accepts. */
+function completeRun({ dispatch, getState }: AppStore, isMissed?: IsMissed) {
+  while (!selectQuizResult(getState())) {
+    const question = selectCurrentQuestion(getState());
+    if (!question) throw new Error("completeRun needs a started run");
+    const shouldMiss = isMissed?.(question.item.headword) ?? false;
+    const index = question.choices.findIndex(({ isCorrect }) => isCorrect !== shouldMiss);
+    dispatch(answerQuestion({ kind: "choice", index }));
+    dispatch(advanceQuiz());
+  }
+}
+
+export function takeTest(store: AppStore, source: QuizSource, isMissed?: IsMissed) {
+  store.dispatch(startQuiz(source, DEFAULT_QUIZ_OPTIONS));
+  completeRun(store, isMissed);
+}
+
 /** A store with loaded progress, and shortcuts that take tests through the real thunks. */
 export async function createStudyDevice({
   storage = createFakeStorage(),
   system = createFakeSystem(),
 } = {}) {
-  const { dispatch, getState } = createStore(createFakeServices({ storage, system }));
+  const store = createStore(createFakeServices({ storage, system }));
+  const { dispatch, getState } = store;
   await dispatch(loadProgress());
-
-  /** Answers the rest of the current run, missing the questions that `isMissed` accepts. */
-  function completeRun(isMissed: (headword: string) => boolean = () => false) {
-    while (!selectQuizResult(getState())) {
-      const question = selectCurrentQuestion(getState());
-      if (!question) throw new Error("completeRun needs a started run");
-      const shouldMiss = isMissed(question.item.headword);
-      const index = question.choices.findIndex(({ isCorrect }) => isCorrect !== shouldMiss);
-      dispatch(answerQuestion({ kind: "choice", index }));
-      dispatch(advanceQuiz());
-    }
-  }
 
   /** Resolves once every earlier write, a compaction included, has ended. */
   const flushWrites = () => dispatch(exportProgress());
@@ -45,12 +53,9 @@ export async function createStudyDevice({
     system,
     dispatch,
     getState,
-    completeRun,
+    completeRun: () => completeRun(store),
     flushWrites,
-    takeTest(source: QuizSource, isMissed?: (headword: string) => boolean) {
-      dispatch(startQuiz(source, DEFAULT_QUIZ_OPTIONS));
-      completeRun(isMissed);
-    },
+    takeTest: (source: QuizSource, isMissed?: IsMissed) => takeTest(store, source, isMissed),
     async switchAccount(userId: string | undefined) {
       const profile = { userId: userId ?? "", displayName: "", shareCode: "" };
       dispatch(sessionLoaded(userId ? { profile } : {}));

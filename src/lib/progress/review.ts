@@ -6,6 +6,7 @@ import type { ReviewSchedule } from "@/protocol/progress";
 import { convertWordToItem, type StudyItem } from "@/src/lib/content/study-item";
 import { findWord, getLevelWords, LEVELS } from "@/src/lib/content/words";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
+import { convertEntryToItem } from "@/src/lib/wordbooks/entry-item";
 
 export const MAX_REVIEW_SIZE = 20;
 const MAX_STUDIED_DISTRACTOR_COUNT = 200;
@@ -25,20 +26,10 @@ function findBundledWord({ word }: ReviewSchedule) {
   return word.source === "toeic" && word.sourceId ? findWord(word.sourceId) : undefined;
 }
 
-/** Adds the bundled pronunciation, narration and example wherever the stored text matches. */
+/** A schedule omits a TOEIC word's bundled example, which this restores. */
 export function convertScheduleToItem(schedule: ReviewSchedule): StudyItem {
-  const { word } = schedule;
-  const bundled = findBundledWord(schedule);
-  if (bundled?.headword !== word.headword) return word;
-
-  const item = { ...convertWordToItem(bundled), meaning: word.meaning };
-  if (word.example === undefined) return item;
-  return {
-    ...item,
-    example: word.example,
-    exampleTranslation: undefined,
-    sentenceAudio: undefined,
-  };
+  const example = schedule.word.example ?? findBundledWord(schedule)?.exampleEn;
+  return convertEntryToItem({ ...schedule.word, example });
 }
 
 /**

@@ -2,6 +2,7 @@ import { intersection } from "es-toolkit";
 import * as fc from "fast-check";
 
 import { convertWordToItem } from "@/src/lib/content/study-item";
+import { getSynonymSets } from "@/src/lib/content/synonyms";
 import { getLevelGroups, getLevelWords, LEVELS } from "@/src/lib/content/words";
 import { createSeededRandom } from "@/test/fakes/system";
 import { createQuestions } from "./create-questions";
@@ -171,4 +172,17 @@ describe("a synonym set", () => {
 
     expect(choices.find(({ isCorrect }) => isCorrect).nuance).toBe("乗り物に払う。");
   });
+});
+
+test("every bundled synonym set has a test whose meanings differ and name no headword", () => {
+  const unfairSets = getSynonymSets().filter(({ items }) => {
+    const questions = createTest({ scope: "synonym", items });
+    const prompts = questions.map(({ prompt }) => `${prompt.text} ${prompt.nuance}`);
+    const hasLeak = items.some(({ headword }) =>
+      prompts.some((prompt) => new RegExp(`\\b${headword}\\b`, "i").test(prompt)),
+    );
+    return hasLeak || new Set(prompts).size !== items.length;
+  });
+
+  expect(unfairSets.map(({ id }) => id)).toEqual([]);
 });

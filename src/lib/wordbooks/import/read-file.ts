@@ -21,7 +21,7 @@ export function checkFileSize(byteCount: number): FileError | undefined {
   return byteCount > MAX_FILE_BYTES ? { reason: "file_too_large", byteCount } : undefined;
 }
 
-export function readWordText(text: string): WordTable | FileError {
+function readWordText(text: string): WordTable | FileError {
   const table = readTable(text);
   return table.rows.length > 0 ? table : { reason: "no_rows" };
 }
@@ -32,4 +32,8 @@ export function readWordFile(bytes: Uint8Array): WordTable | FileError {
   if (sizeError) return sizeError;
   const text = convert(bytes, { from: "AUTO", to: "UNICODE", type: "string" });
   return isGarbled(text) ? { reason: "not_text" } : readWordText(text);
+}
+
+export function readPastedText(text: string): WordTable | FileError {
+  return checkFileSize(new TextEncoder().encode(text).length) ?? readWordText(text);
 }

@@ -16,7 +16,7 @@ export type WordTable = {
 };
 
 const MAX_COLUMN_COUNT = 50;
-const REQUIRED_FIELDS: ImportField[] = ["headword", "meaning"];
+export const REQUIRED_FIELDS: ImportField[] = ["headword", "meaning"];
 export const TEXT_FIELDS = ["headword", "meaning", "example", "note"] as const;
 
 function isTitle({ cells: [first = "", ...others] }: TableRow): boolean {
