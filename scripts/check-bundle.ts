@@ -1,4 +1,4 @@
-import { LOGINS } from "@/dev/api/seed";
+import { LOGINS } from "@/dev/api/test-logins";
 
 const MAX_ASSET_BYTE_COUNT = 70_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test)\//;
