@@ -1,12 +1,12 @@
 import { addDays } from "date-fns/addDays";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 import { chunk, range, sumBy } from "es-toolkit";
 
 import type { DayCounter } from "@/protocol/progress";
 
 export const CHART_WEEK_COUNT = 4;
 const DAYS_PER_WEEK = 7;
-const DAY_FORMAT = "yyyy-MM-dd";
+const DAY_LENGTH = "yyyy-MM-dd".length;
 
 export type AnswerCounts = { answerCount: number; correctCount: number };
 export type DayActivity = AnswerCounts & { time: number };
@@ -18,7 +18,7 @@ const NO_ANSWERS: AnswerCounts = { answerCount: 0, correctCount: 0 };
 
 /** Returns the calendar day of `time` in the device's time zone. */
 function formatDay(time: number | Date): string {
-  return lightFormat(time, DAY_FORMAT);
+  return formatISO(time, { representation: "date" });
 }
 
 /** Returns the counter of `counterId` for the day of `answeredAt`, with one more answer. */
@@ -42,7 +42,7 @@ export function sumCounts(counts: AnswerCounts[]): AnswerCounts {
 export function sumCountsByDay(counters: DayCounter[]): CountsByDay {
   const countsByDay: CountsByDay = new Map();
   for (const counter of counters) {
-    const day = counter.id.slice(0, DAY_FORMAT.length);
+    const day = counter.id.slice(0, DAY_LENGTH);
     countsByDay.set(day, sumCounts([countsByDay.get(day) ?? NO_ANSWERS, counter]));
   }
   return countsByDay;

@@ -1,4 +1,4 @@
-import { groupBy, Mutex } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 import { z } from "zod";
 
 import {
@@ -8,6 +8,7 @@ import {
   progressSchema,
   splitProgress,
 } from "@/protocol/progress";
+import type { Lock } from "@/src/lib/persistence/lock";
 import type { Persistence } from "@/src/lib/persistence/persistence";
 import { partitionTestRecords } from "./test-records";
 
@@ -22,18 +23,6 @@ type SegmentKind = "journal" | "snapshot" | "history";
 
 export const COMPACTION_THRESHOLD = 200;
 
-/** Keeps a compaction from removing segments between another task's listing and reading. */
-const mutex = new Mutex();
-
-async function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
-  await mutex.acquire();
-  try {
-    return await task();
-  } finally {
-    mutex.release();
-  }
-}
-
 function getOwnerKey(partitionId: string): string {
   return `progress/${partitionId}/owner`;
 }
@@ -43,7 +32,11 @@ function parseKey(key: string) {
   return { partitionId, kind };
 }
 
-export function createProgressStorage(persistence: Persistence, createUuid: () => string) {
+export function createProgressStorage(
+  persistence: Persistence,
+  lock: Lock,
+  createUuid: () => string,
+) {
   function writeSegment(partitionId: string, kind: SegmentKind, segment: Progress) {
     return persistence.writeValue(`progress/${partitionId}/${kind}/${createUuid()}`, segment);
   }
@@ -103,18 +96,18 @@ export function createProgressStorage(persistence: Persistence, createUuid: () =
   return {
     /** Reads what the screens need. A long journal is then compacted in the background. */
     async loadCurrent(accountId: string | undefined) {
-      const { partitionId, progress, readableKeys } = await runExclusively(() =>
+      const { partitionId, progress, readableKeys } = await lock(() =>
         readSegments(accountId, ["snapshot", "journal"]),
       );
       const journalKeys = readableKeys.filter((key) => parseKey(key).kind === "journal");
       if (journalKeys.length >= COMPACTION_THRESHOLD) {
-        void runExclusively(() => compactSegments(partitionId, progress, readableKeys));
+        void lock(() => compactSegments(partitionId, progress, readableKeys));
       }
       return { partitionId, progress };
     },
 
     readAll: (accountId: string | undefined) =>
-      runExclusively(() => readSegments(accountId, ["snapshot", "journal", "history"])),
+      lock(() => readSegments(accountId, ["snapshot", "journal", "history"])),
 
     appendJournal: (partitionId: string, change: Progress) =>
       writeSegment(partitionId, "journal", change),
@@ -123,7 +116,7 @@ export function createProgressStorage(persistence: Persistence, createUuid: () =
 
     /** Removes the ownership of `accountId`, so that its progress belongs to the device again. */
     releasePartitions: (accountId: string) =>
-      runExclusively(async () => {
+      lock(async () => {
         const { partitionIds } = await openPartitions(accountId);
         for (const id of partitionIds) await persistence.removeValue(getOwnerKey(id));
       }),

@@ -51,8 +51,10 @@ export function createReviewSource(
 
   const items = due.map(convertScheduleToItem);
   const pool = [
-    ...items,
-    ...studied.map(convertScheduleToItem),
+    // Without its nuance, a synonym could fit the prompt of another word of its set.
+    ...[...items, ...studied.map(convertScheduleToItem)].filter(
+      ({ source }) => source !== "synonym",
+    ),
     ...getLevelWords(level).map(convertWordToItem),
   ];
   return { scope: "review", scopeId: "daily", items, pool };

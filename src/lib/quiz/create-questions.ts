@@ -35,9 +35,7 @@ export function createQuestions(
   const answers = orderedAnswers.slice(0, questionCount);
 
   if (type === TYPING_TEST) {
-    const findHint = createHintFinder(candidates.pool, {
-      isSynonymSet: source.scope === "synonym",
-    });
+    const findHint = createHintFinder(candidates.pool);
     return answers.map((answer) => ({
       item: answer.item,
       prompt: getPrompt(answer, type),

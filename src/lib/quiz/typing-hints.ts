@@ -8,9 +8,10 @@ function countCommonPrefix(first: string, second: string): number {
 
 /**
  * Returns a function that gives the hint of a typing question: the first letter when another word
- * of `pool` has the meaning too, and further letters while that word also starts with them.
+ * of `pool` has the meaning too, and further letters while that word also starts with them. A
+ * word from a synonym set always has such neighbors, whether or not `pool` holds them.
  */
-export function createHintFinder(pool: Candidate[], { isSynonymSet }: { isSynonymSet: boolean }) {
+export function createHintFinder(pool: Candidate[]) {
   const headwordsBySense = new Map<string, string[]>();
   for (const { senses, headwordKey } of pool) {
     for (const sense of senses) {
@@ -21,7 +22,7 @@ export function createHintFinder(pool: Candidate[], { isSynonymSet }: { isSynony
   }
 
   return function findHint({ item, senses, headwordKey }: Candidate): string | undefined {
-    let length = isSynonymSet ? 1 : 0;
+    let length = item.source === "synonym" ? 1 : 0;
     for (const sense of senses) {
       for (const other of headwordsBySense.get(sense) ?? []) {
         if (other === headwordKey) continue;

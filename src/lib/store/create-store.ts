@@ -23,6 +23,7 @@ export function createStore(services: Services) {
     wordbookRepository: createWordbookRepository(persistence),
     wordbookLock: createLock(),
     grantLock: createLock(),
+    progressLock: createLock(),
     coalesceSync: createTaskCoalescer(),
     subscribeToState: (listener) => store.subscribe(listener),
   };

@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { memoize, orderBy, uniqBy } from "es-toolkit";
+import { memoize, uniqBy } from "es-toolkit";
 
 import type { TestRecord, TestScope } from "@/protocol/progress";
 import { getLevelWords, type Level, type Word, type WordGroup } from "@/src/lib/content/words";
@@ -81,11 +81,14 @@ export function selectGroupLearnedCount(state: RootState, group: WordGroup): num
 
 /** Among equal miss counts, a word that is still unlearned comes first, then the latest. */
 export const selectMostMissed = createSelector([selectSchedules], (schedules) =>
-  orderBy(
-    schedules.filter(({ missCount }) => missCount > 0),
-    ["missCount", "isLearned", "reviewedAt"],
-    ["desc", "asc", "desc"],
-  )
+  schedules
+    .filter(({ missCount }) => missCount > 0)
+    .sort(
+      (first, second) =>
+        second.missCount - first.missCount ||
+        Number(first.isLearned) - Number(second.isLearned) ||
+        second.reviewedAt - first.reviewedAt,
+    )
     .slice(0, MOST_MISSED_COUNT)
     .map((schedule) => ({ item: convertScheduleToItem(schedule), missCount: schedule.missCount })),
 );

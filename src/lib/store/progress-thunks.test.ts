@@ -1,4 +1,5 @@
 import { convertWordToItem } from "@/src/lib/content/study-item";
+import { getSynonymSets } from "@/src/lib/content/synonyms";
 import { findGroup } from "@/src/lib/content/words";
 import { createFakeStorage } from "@/test/fakes/storage";
 import { createFakeSystem } from "@/test/fakes/system";
@@ -67,6 +68,13 @@ describe("review", () => {
     device.dispatch(startQuiz(source, { ...DEFAULT_QUIZ_OPTIONS, choiceCount: 6 }));
 
     expect(selectQuizRun(device.getState()).questions).toMatchObject([{ choices: { length: 6 } }]);
+  });
+
+  test("offers no synonym as a distractor, since a review shows no nuance", () => {
+    for (const item of getSynonymSets()[0].items) device.dispatch(recordAnswer(item, false));
+    const { pool } = selectReviewSource(device.getState(), getTime(20));
+
+    expect(new Set(pool.map(({ source }) => source))).toEqual(new Set(["toeic"]));
   });
 
   test("gives a TOEIC word its narration and example again", async () => {

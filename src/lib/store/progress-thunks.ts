@@ -15,8 +15,8 @@ import { progressCleared, progressLoaded, progressMerged } from "./progress-slic
 import { selectAccountId } from "./session-slice";
 import type { AppThunk, ThunkDependencies } from "./thunk";
 
-function getStorage({ persistence, services }: ThunkDependencies) {
-  return createProgressStorage(persistence, () => services.system.createUuid());
+function getStorage({ persistence, progressLock, services }: ThunkDependencies) {
+  return createProgressStorage(persistence, progressLock, () => services.system.createUuid());
 }
 
 /** Loads the current account's progress. Progress without an owner becomes that account's. */

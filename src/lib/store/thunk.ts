@@ -15,6 +15,8 @@ export type ThunkDependencies = {
   wordbookLock: Lock;
   /** Held while a grant change is in flight. */
   grantLock: Lock;
+  /** Keeps a compaction from removing progress between another task's listing and reading. */
+  progressLock: Lock;
   coalesceSync: TaskCoalescer<RequestResult>;
   subscribeToState(listener: () => void): () => void;
 };

@@ -87,9 +87,8 @@ export function ImportPreviewStep({
           tone="error"
           message={t("importExport.preview.overLimit", {
             limit: MAX_ENTRY_COUNT,
-            existingCount: plan.existingCount,
+            totalCount: entries.length + additionCount,
             excessCount: plan.excessCount,
-            additionCount,
           })}
         />
       )}

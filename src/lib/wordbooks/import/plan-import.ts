@@ -8,7 +8,6 @@ export type Duplicate = RowEntry & { firstRow?: number };
 export type ImportPlan = {
   additions: RowEntry[];
   duplicates: Duplicate[];
-  existingCount: number;
   /** By how many entries the import would exceed the wordbook limit. */
   excessCount: number;
 };
@@ -36,7 +35,6 @@ export function planImport(rowEntries: RowEntry[], existingEntries: EntryText[])
     }
   }
 
-  const existingCount = existingEntries.length;
-  const excessCount = Math.max(0, existingCount + additions.length - MAX_ENTRY_COUNT);
-  return { additions, duplicates, existingCount, excessCount };
+  const excessCount = Math.max(0, existingEntries.length + additions.length - MAX_ENTRY_COUNT);
+  return { additions, duplicates, excessCount };
 }
