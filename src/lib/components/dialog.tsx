@@ -34,7 +34,13 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
         {!isPersistent && (
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         )}
-        <View style={[styles.dialog, margins, { backgroundColor: palette.surface }]}>
+        <View
+          style={[
+            styles.dialog,
+            margins,
+            { backgroundColor: palette.surface, borderColor: palette.border },
+          ]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
@@ -50,7 +56,13 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 24 },
-  dialog: { width: "100%", maxWidth: 380, flexShrink: 1, borderRadius: LARGE_RADIUS },
+  dialog: {
+    width: "100%",
+    maxWidth: 380,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: LARGE_RADIUS,
+  },
   content: { padding: 20, paddingBottom: 12, gap: 8 },
   controls: { paddingTop: 8, gap: 8 },
 });

@@ -35,6 +35,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisible();
   const bottomInset = headerProps.navigation === "tab" || isKeyboardVisible ? 0 : insets.bottom;
+  // Without a footer, scrolling content passes behind the home indicator.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
 
   return (
     <KeyboardAvoidingView
@@ -47,7 +49,10 @@ export function Screen({
         <ScrollView
           key={contentKey}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: SCREEN_MARGIN + scrollInset },
+          ]}
           refreshControl={
             pullToRefresh && (
               <RefreshControl
@@ -65,7 +70,7 @@ export function Screen({
       )}
       <View
         style={[
-          { paddingBottom: bottomInset },
+          { paddingBottom: bottomInset - scrollInset },
           hasFooterPanel && [styles.footerPanel, { backgroundColor: palette.surface }],
         ]}
       >
