@@ -1,6 +1,7 @@
 import { loadDevice } from "@/src/lib/sync/device";
 import { loadNotices } from "@/src/lib/sync/notices";
 import { loadSession } from "@/src/lib/sync/session";
+import { loadDictionaryState } from "./dictionary-slice";
 import { loadProgress } from "./progress-thunks";
 import { loadSettings } from "./settings-slice";
 import { setStorageStatus } from "./storage-slice";
@@ -22,6 +23,7 @@ export function loadStoredState(): AppThunk<Promise<void>> {
       await dispatch(loadWordbooks());
       await dispatch(loadNotices());
       await dispatch(loadProgress());
+      await dispatch(loadDictionaryState());
       dispatch(setStorageStatus("ready"));
     } catch {
       dispatch(setStorageStatus("failed"));

@@ -1,5 +1,6 @@
 import { combineSlices } from "@reduxjs/toolkit";
 import { cloudApi } from "@/src/lib/sync/cloud-api";
+import { dictionarySlice } from "./dictionary-slice";
 import { noticesSlice } from "./notices-slice";
 import { progressSlice } from "./progress-slice";
 import { quizSlice } from "./quiz-slice";
@@ -11,6 +12,7 @@ import { wordbooksSlice } from "./wordbooks-slice";
 
 export const rootReducer = combineSlices(
   cloudApi,
+  dictionarySlice,
   noticesSlice,
   progressSlice,
   quizSlice,

@@ -67,6 +67,7 @@ export const syncSlice = createSlice({
   selectors: {
     selectDevice: (state) => state.device,
     selectIsOffline: (state) => state.isOffline,
+    selectHasSyncFailure: (state) => state.isOffline || Object.keys(state.errorsById).length > 0,
     /** Whether `wordbookId`, or without it anything, is being synced. */
     selectIsSyncing: (state, wordbookId?: string) =>
       wordbookId === undefined
@@ -78,5 +79,10 @@ export const syncSlice = createSlice({
 
 export const { deviceChanged, setIsOffline, setIsSyncingAll, syncStarted, syncFinished } =
   syncSlice.actions;
-export const { selectDevice, selectIsOffline, selectIsSyncing, selectSyncError } =
-  syncSlice.selectors;
+export const {
+  selectDevice,
+  selectIsOffline,
+  selectHasSyncFailure,
+  selectIsSyncing,
+  selectSyncError,
+} = syncSlice.selectors;

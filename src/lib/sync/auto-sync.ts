@@ -1,19 +1,22 @@
 import { debounce } from "es-toolkit";
-import { setIsOffline } from "@/src/lib/store/sync-slice";
+import type { RootState } from "@/src/lib/store/root-reducer";
+import { selectHasSyncFailure, setIsOffline } from "@/src/lib/store/sync-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
 import { selectPendingCount } from "@/src/lib/store/wordbook-selectors";
-import type { RequestError, RequestResult } from "./api-client";
+import type { RequestResult } from "./api-client";
 import { invalidateQueries } from "./cloud-api";
 import { syncAllWordbooks, syncUnsentChanges } from "./sync-all";
 
-export const DEBOUNCE_MS = 1000;
+const DEBOUNCE_MS = 1000;
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
-/** Exponential backoff with up to 50% jitter, and no sooner than the server's `Retry-After`. */
-export function getRetryDelay(failureCount: number, error: RequestError, random: number): number {
-  const delay = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return Math.max(delay * (1 + random / 2), (error.retryAfterSeconds ?? 0) * 1000);
+function getTriggers(state: RootState) {
+  return {
+    token: state.session.token,
+    pendingCount: selectPendingCount(state),
+    hasFailure: selectHasSyncFailure(state),
+  };
 }
 
 /**
@@ -25,29 +28,35 @@ export function startAutoSync(): AppThunk<() => void> {
     let isStopped = false;
     let failureCount = 0;
     let retryTimeout: ReturnType<typeof setTimeout> | undefined;
-    let { token } = getState().session;
-    let pendingCount = selectPendingCount(getState());
+    let triggers = getTriggers(getState());
+
+    /** Exponential backoff with up to 50% jitter, and no sooner than the server's Retry-After. */
+    function scheduleRetry(retryAfterSeconds = 0) {
+      const backoff = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+      const delay = backoff * (1 + services.system.getRandomNumber() / 2);
+      clearTimeout(retryTimeout);
+      retryTimeout = setTimeout(syncAll, Math.max(delay, retryAfterSeconds * 1000));
+    }
 
     async function runSync(sync: AppThunk<Promise<RequestResult>>) {
       if (getState().session.token === undefined) return;
       const { error } = await dispatch(sync);
       if (isStopped || error?.code === "signed_out") return;
-      clearTimeout(retryTimeout);
+      if (error) scheduleRetry(error.retryAfterSeconds);
+      else if (!selectHasSyncFailure(getState())) clearTimeout(retryTimeout);
       failureCount = error ? failureCount + 1 : 0;
-      if (!error) return;
-      const delay = getRetryDelay(failureCount, error, services.system.getRandomNumber());
-      retryTimeout = setTimeout(syncAll, delay);
     }
 
     const syncAll = () => void runSync(syncAllWordbooks());
     const syncAfterEdit = debounce(() => void runSync(syncUnsentChanges()), DEBOUNCE_MS);
 
     function handleStateChange() {
-      const previous = { token, pendingCount };
-      token = getState().session.token;
-      pendingCount = selectPendingCount(getState());
-      if (token !== previous.token) syncAll();
-      else if (pendingCount > previous.pendingCount) syncAfterEdit();
+      const previous = triggers;
+      triggers = getTriggers(getState());
+      if (triggers.token !== previous.token) syncAll();
+      else if (triggers.pendingCount > previous.pendingCount) syncAfterEdit();
+      // This also covers the requests that screens start.
+      else if (triggers.hasFailure && !previous.hasFailure) scheduleRetry();
     }
 
     function handleConnectivityChange(isConnected: boolean) {

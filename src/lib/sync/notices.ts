@@ -11,20 +11,29 @@ import {
 import type { RootState } from "@/src/lib/store/root-reducer";
 import { selectAccountId } from "@/src/lib/store/session-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
+import { selectWordbooks } from "@/src/lib/store/wordbook-selectors";
 import type { Wordbook } from "@/src/lib/wordbooks/wordbook";
 import { getServerTime } from "./device";
 
 const NOTICE_PREFIX = "notice/";
 
-/** The current account's notices, newest first. */
+/** The wordbook that a notice invites the user to open, if any. */
+function getLinkedWordbookId(notice: Notice): string | undefined {
+  if (notice.type === "changes_recovered") return notice.recoveryWordbookId;
+  return notice.type === "access_removed" ? undefined : notice.wordbookId;
+}
+
+/** The current account's notices, newest first, without those whose wordbook is gone or hidden. */
 export const selectNotices = createSelector(
-  [(state: RootState) => state.notices, selectAccountId],
-  (notices, accountId) =>
-    orderBy(
-      Object.values(notices).filter((notice) => notice.accountId === accountId),
-      ["createdAt"],
-      ["desc"],
-    ),
+  [(state: RootState) => state.notices, selectAccountId, selectWordbooks],
+  (notices, accountId, wordbooks) => {
+    const current = Object.values(notices).filter((notice) => {
+      const linkedId = getLinkedWordbookId(notice);
+      const isLinkValid = linkedId === undefined || wordbooks.some(({ id }) => id === linkedId);
+      return notice.accountId === accountId && isLinkValid;
+    });
+    return orderBy(current, ["createdAt"], ["desc"]);
+  },
 );
 
 export function loadNotices(): AppThunk<Promise<void>> {
