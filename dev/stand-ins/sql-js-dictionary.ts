@@ -1,0 +1,20 @@
+import type { Database } from "sql.js";
+import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
+import type { DictionaryService, SqlValue } from "@/src/lib/services/dictionary";
+
+/** Adapts sql.js to `DictionaryService`. The first query calls `openDatabase`. */
+export function createSqlJsDictionary(openDatabase: () => Promise<Database>): DictionaryService {
+  const getDatabase = cacheSuccess(openDatabase);
+  return {
+    async queryRows<Row>(sql: string, parameters: SqlValue[]) {
+      const statement = (await getDatabase()).prepare(sql, parameters);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+}

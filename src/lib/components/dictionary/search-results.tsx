@@ -1,0 +1,71 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  MAX_RESULT_COUNT,
+  normalizeQuery,
+  searchDictionary,
+} from "@/src/lib/content/dictionary/search-dictionary";
+import { AppText } from "../app-text";
+import { ErrorState } from "../error-state";
+import { ListCell } from "../list-cell";
+import { LoadingState } from "../loading-state";
+import { LIST_CONTENT_STYLE } from "../screen";
+import { MissingWord } from "./missing-word";
+import { ResultRow } from "./result-row";
+import { ScrollableBody } from "./scrollable-body";
+import { useDictionaryQuery } from "./use-dictionary-query";
+
+type Props = { query: string };
+
+export function SearchResults({ query }: Props) {
+  const { t } = useTranslation();
+  const { result, retryQuery } = useDictionaryQuery(searchDictionary, query);
+
+  if (result.status === "loading") return <LoadingState />;
+  if (result.status === "error") {
+    return (
+      <ScrollableBody>
+        <ErrorState message={t("dictionary.openFailed")} onRetry={retryQuery} />
+      </ScrollableBody>
+    );
+  }
+
+  const { text, data: entries } = result;
+  if (entries.length === 0) {
+    return (
+      <ScrollableBody>
+        <MissingWord text={text} />
+      </ScrollableBody>
+    );
+  }
+
+  const searchKey = normalizeQuery(text);
+  return (
+    <FlashList
+      // Each search starts at the top of the list.
+      key={searchKey}
+      data={entries}
+      keyExtractor={({ headword }) => headword}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      renderItem={({ item, index }) => (
+        <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
+          <ResultRow entry={item} searchKey={searchKey} />
+        </ListCell>
+      )}
+      ListFooterComponent={
+        entries.length === MAX_RESULT_COUNT ? (
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.footnote}>
+            {t("dictionary.moreResults")}
+          </AppText>
+        ) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingTop: 12 },
+});

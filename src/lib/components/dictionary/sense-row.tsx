@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import type { DictionaryEntry, Sense } from "@/src/lib/content/dictionary/dictionary-entry";
+import { convertSenseToItem } from "@/src/lib/content/dictionary/entry-senses";
+import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
+import { AppText } from "../app-text";
+import { Card } from "../card";
+import { ExampleText } from "../example-text";
+import { Icon } from "../icon";
+import { SpeakButton } from "../speak-button";
+import { Touchable } from "../touchable";
+
+type Props = { entry: DictionaryEntry; sense: Sense; isSelected: boolean; onSelect: () => void };
+
+export function SenseRow({ entry, sense, isSelected, onSelect }: Props) {
+  return (
+    <View>
+      <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.sense}>
+        <Icon
+          name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+          size={22}
+          color={isSelected ? "primary" : "textSecondary"}
+        />
+        <AppText variant={containsJapanese(sense.text) ? "label" : "body"} style={styles.text}>
+          {sense.text}
+        </AppText>
+      </Touchable>
+      {!!sense.example && (
+        <Card background="background" style={styles.example}>
+          <View style={styles.exampleText}>
+            <ExampleText variant="detail" example={sense.example} headword={entry.headword} />
+            {!!sense.exampleTranslation && (
+              <AppText variant="caption" color="textSecondary">
+                {sense.exampleTranslation}
+              </AppText>
+            )}
+          </View>
+          <SpeakButton item={convertSenseToItem(entry, sense)} part="example" />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sense: { flexDirection: "row", gap: 10, paddingHorizontal: 16, paddingVertical: 14 },
+  text: { flex: 1 },
+  example: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    marginLeft: 48,
+    marginRight: 12,
+    marginBottom: 12,
+    padding: 0,
+    paddingLeft: 12,
+  },
+  exampleText: { flex: 1, gap: 2, paddingVertical: 8 },
+});

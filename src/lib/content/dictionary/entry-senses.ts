@@ -1,0 +1,43 @@
+import type { StudyItem } from "../study-item";
+import { findWord } from "../words";
+import type { DictionaryEntry, DictionaryLanguage, Sense } from "./dictionary-entry";
+import { containsJapanese, createSearchKey } from "./search-key";
+
+/** Returns the senses in `language`, or those of the other language if the entry has none. */
+export function getSenses(entry: DictionaryEntry, language: DictionaryLanguage): Sense[] {
+  const { senses } = entry;
+  return senses[language].length > 0 ? senses[language] : [...senses.ja, ...senses.en];
+}
+
+/** Returns the example of `sense`, otherwise the entry's first one for that part of speech. */
+function findExample({ senses }: DictionaryEntry, sense: Sense): string | undefined {
+  const candidates = [sense, ...senses.ja, ...senses.en];
+  return candidates.find(({ pos, example }) => pos === sense.pos && example)?.example;
+}
+
+/** Converts one sense for speech and for "Add to wordbook". */
+export function convertSenseToItem(entry: DictionaryEntry, sense: Sense): StudyItem {
+  const example = findExample(entry, sense);
+  const word = entry.toeicWordId === undefined ? undefined : findWord(entry.toeicWordId);
+  return {
+    source: "dict",
+    sourceId: entry.headword,
+    headword: entry.headword,
+    meaning: sense.text,
+    example,
+    wordAudio: word?.wordAudio,
+    sentenceAudio: word && word.exampleEn === example ? word.sentenceAudio : undefined,
+  };
+}
+
+/** Returns the sense for a search result: the one that Japanese input matched, or the first. */
+export function findListedSense(
+  entry: DictionaryEntry,
+  language: DictionaryLanguage,
+  searchKey: string,
+): Sense | undefined {
+  const senses = getSenses(entry, language);
+  const isMatch = ({ text }: Sense) =>
+    containsJapanese(searchKey) && createSearchKey(text).includes(searchKey);
+  return senses.find(isMatch) ?? senses[0];
+}

@@ -1,0 +1,83 @@
+import { uniqBy } from "es-toolkit";
+import type { DictionaryService, SqlValue } from "@/src/lib/services/dictionary";
+import type { DictionaryEntry } from "./dictionary-entry";
+import { containsJapanese, createSearchKey } from "./search-key";
+
+export const MAX_RESULT_COUNT = 30;
+
+/** Sorts after every character, so `key >= p AND key < p || LAST_CHARACTER` matches prefix p. */
+const LAST_CHARACTER = "\u{10FFFF}";
+/** Punctuation that comes along with a word copied from a sentence. */
+const SURROUNDING_PUNCTUATION = /^[\s"'“”「」『』(),.!?:;、。]+|[\s"'“”「」『』(),.!?:;、。]+$/g;
+
+// Parameters: first word, the remaining words, key, end of the prefix range.
+// The order is exact match, headwords of an inflected form, then prefix matches by rank.
+const HEADWORD_SQL = `
+  WITH matches (id, tier) AS (
+    SELECT id, 0 FROM entries WHERE key = ?3
+    UNION ALL
+    SELECT id, 1 FROM forms JOIN entries ON entries.key = forms.key || ?2 WHERE form = ?1
+    UNION ALL
+    SELECT * FROM (
+      SELECT id, 2 FROM entries INDEXED BY entries_by_key
+      WHERE key > ?3 AND key < ?4 ORDER BY id LIMIT ${MAX_RESULT_COUNT}
+    )
+  )
+  SELECT json FROM matches JOIN entries USING (id) ORDER BY tier, id`;
+
+// Parameters: key, end of the prefix range.
+// The order is whole glosses (延期, 延期する), glosses that start with the key, then any meaning
+// that contains it.
+const MEANING_SQL = `
+  WITH matches (id, tier, cost) AS (
+    SELECT entry_id, term NOT IN (?1, ?1 || 'する', ?1 || 'な'), cost FROM glosses
+    WHERE term >= ?1 AND term < ?2
+    UNION ALL
+    SELECT * FROM (
+      SELECT entry_id, 2, 0 FROM meanings
+      WHERE instr(text, ?1) ORDER BY entry_id LIMIT ${MAX_RESULT_COUNT}
+    )
+  ), ranked AS (
+    SELECT id, min(tier * 1000 + cost) AS position FROM matches
+    GROUP BY id ORDER BY position, id LIMIT ${MAX_RESULT_COUNT}
+  )
+  SELECT json FROM ranked JOIN entries USING (id) ORDER BY position, id`;
+
+const ENTRY_SQL = "SELECT json FROM entries WHERE key = ? ORDER BY id";
+
+async function queryEntries(dictionary: DictionaryService, sql: string, parameters: SqlValue[]) {
+  const rows = await dictionary.queryRows<{ json: string }>(sql, parameters);
+  return rows.map(({ json }): DictionaryEntry => JSON.parse(json));
+}
+
+/** Returns `query` as it is looked up. An empty result means that there is nothing to search. */
+export function normalizeQuery(query: string): string {
+  const key = createSearchKey(query);
+  return key.replace(SURROUNDING_PUNCTUATION, "") || key;
+}
+
+/** Searches the meanings for Japanese input and the headwords for any other input. */
+export async function searchDictionary(
+  dictionary: DictionaryService,
+  query: string,
+): Promise<DictionaryEntry[]> {
+  const key = normalizeQuery(query);
+  if (key === "") return [];
+
+  const rangeEnd = key + LAST_CHARACTER;
+  if (containsJapanese(key)) return queryEntries(dictionary, MEANING_SQL, [key, rangeEnd]);
+
+  const [firstWord = ""] = key.split(" ");
+  const parameters = [firstWord, key.slice(firstWord.length), key, rangeEnd];
+  const entries = await queryEntries(dictionary, HEADWORD_SQL, parameters);
+  return uniqBy(entries, ({ headword }) => headword).slice(0, MAX_RESULT_COUNT);
+}
+
+/** Finds the entry of `headword`, preferring its exact spelling ("resume" or "résumé"). */
+export async function findDictionaryEntry(
+  dictionary: DictionaryService,
+  headword: string,
+): Promise<DictionaryEntry | undefined> {
+  const entries = await queryEntries(dictionary, ENTRY_SQL, [createSearchKey(headword)]);
+  return entries.find((entry) => entry.headword === headword) ?? entries[0];
+}
