@@ -26,7 +26,11 @@ export function SyncStatusLabel({ status, label }: Props) {
   return (
     <View style={styles.container}>
       <Icon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={status === "synced" ? "textSecondary" : color}
+        style={styles.label}
+      >
         {label ?? t(`wordbooks.syncStatus.${status}`)}
       </AppText>
     </View>

@@ -11,14 +11,16 @@ import { getFieldError } from "./wordbook-messages";
 type Props = {
   /** The name to change. Without it, the dialog names a new wordbook. */
   currentName?: string;
+  /** Prefills the name of a new wordbook. */
+  suggestedName?: string;
   /** Receives a valid, trimmed name, at most once. It must close the dialog. */
   onSubmit: (name: string) => unknown;
   onClose: () => void;
 };
 
-export function WordbookNameDialog({ currentName, onSubmit, onClose }: Props) {
+export function WordbookNameDialog({ currentName, suggestedName, onSubmit, onClose }: Props) {
   const { t } = useTranslation();
-  const [name, setName] = useState(currentName ?? "");
+  const [name, setName] = useState(currentName ?? suggestedName ?? "");
   const [isValidated, setIsValidated] = useState(false);
   const isSubmittedRef = useRef(false);
   const isNew = currentName === undefined;

@@ -33,14 +33,14 @@ export function WordbookRow({ wordbook, description, trailing, onPress, onLongPr
         onLongPress={onLongPress}
         style={[styles.content, !!trailing && styles.contentBeforeTrailing]}
       >
-        <IconTile icon={cloud || !id ? "account-multiple-outline" : "notebook-outline"} />
+        <IconTile icon={cloud || !id ? "account-multiple-outline" : "cards-outline"} />
         <View style={styles.text}>
           <View style={styles.line}>
             <AppText variant="label" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
             {cloud && <Badge tone="primary" label={t("wordbooks.shared")} />}
-            {cloud?.role === "read" && <Badge label={t("wordbooks.readOnly")} />}
+            {cloud?.role === "read" && <Badge label={t("wordbooks.role.read")} />}
           </View>
           <View style={styles.line}>
             <AppText variant="caption" color="textSecondary">

@@ -1,0 +1,205 @@
+import type { Role } from "@/protocol/roles";
+import { signOut } from "@/src/lib/sync/session";
+import {
+  createNumberedTexts,
+  seedConflict,
+  seedSharedWordbook,
+  seedWordbook,
+  type SharedWordbook,
+} from "@/test/support/seed-wordbooks";
+import type { Seed } from "@/test/support/seed-storage";
+import type { ParseKeys } from "i18next";
+import type { Scene, SceneContext } from "../scene";
+
+type Step = (context: SceneContext) => Promise<unknown>;
+
+const LONG_NAME = "Part 7 長文読解で間違えた単語とビジネス頻出の言い換え表現まとめ";
+const LONG_TEXT = {
+  source: "manual",
+  headword: "take something into consideration before making a final decision",
+  meaning: "最終的な決定を下す前に、あらゆる事情を考慮に入れる。".repeat(4),
+  example: "Please take the shipping costs into consideration. ".repeat(4),
+  note: "Part 7 の言い換え問題でよく出る。".repeat(6),
+} as const;
+
+const seedLibrary: Seed = async (store) => {
+  await seedWordbook(store, "Empty", []);
+  await seedWordbook(store, LONG_NAME, [LONG_TEXT, ...createNumberedTexts(2)]);
+  await seedWordbook(store, "Weak");
+};
+
+const seedFullWordbook: Seed = (store) => seedWordbook(store, "Weak", createNumberedTexts(2000));
+
+function createSharedSeed(role: Role, change?: (shared: SharedWordbook) => Promise<unknown>): Seed {
+  return async (store, services) => {
+    await seedWordbook(store, "Part 5");
+    const shared = await seedSharedWordbook(store, services, role);
+    await change?.(shared);
+  };
+}
+
+async function addActivity(shared: SharedWordbook) {
+  const { yuki, ken, mio } = shared;
+  await ken.editMeaning("itinerary", "旅程、旅行日程表");
+  await mio.addEntry("subsidiary", "子会社");
+  await mio.deleteEntry("warranty");
+  await seedConflict(shared);
+  await yuki.sync();
+  await yuki.addEntry("outstanding", "未払いの、傑出した");
+}
+
+async function replaceOwnEdit({ yuki, ken, advanceTime }: SharedWordbook) {
+  await yuki.editMeaning("itinerary", "旅行の予定");
+  await yuki.sync();
+  advanceTime(60_000);
+  await ken.editMeaning("itinerary", "旅程、旅行日程表");
+  await ken.sync();
+  await yuki.sync();
+}
+
+async function revokeAccess({ yuki, setYukiRole }: SharedWordbook) {
+  await yuki.addEntry("outstanding", "未払いの");
+  await setYukiRole("none");
+  await yuki.sync();
+}
+
+const seedOwner = createSharedSeed("owner", addActivity);
+const seedRevoked = createSharedSeed("edit", revokeAccess);
+const seedReplaced = createSharedSeed("edit", replaceOwnEdit);
+
+function pressText(text: string | RegExp): Step {
+  return ({ page }) =>
+    page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
+}
+
+function pressButton(key: ParseKeys): Step {
+  return ({ page, t }) =>
+    page
+      .getByRole("button", { name: String(t(key)), exact: true })
+      .last()
+      .click();
+}
+
+function fillField(key: ParseKeys, text: string): Step {
+  return ({ page, t }) => page.getByLabel(String(t(key)), { exact: true }).fill(text);
+}
+
+function createScene(name: string, seed: Seed | undefined, ...steps: Step[]): Scene {
+  return {
+    name,
+    route: "/wordbooks",
+    seed,
+    async interact(context) {
+      for (const runStep of steps) await runStep(context);
+    },
+  };
+}
+
+const openWeak = pressText("Weak");
+const openMenu = pressButton("common.menu");
+const openEditor = pressButton("wordbooks.detail.addWord");
+const openSearch = pressButton("wordbooks.detail.search");
+const openDeletedWords = [openWeak, openMenu, pressButton("wordbooks.deleted.title")];
+const save = pressButton("common.save");
+const fillEntry = [
+  fillField("wordbooks.editor.field.headword", "adjacent"),
+  fillField("wordbooks.editor.field.meaning", "隣接した"),
+];
+const goOffline: Step = ({ setOffline }) => setOffline(true);
+const failRequests: Step = ({ page }) =>
+  page.route("**/api/wordbooks/**", (route) => route.fulfill({ status: 500 }));
+const openLockedEditor: Step = async ({ page, launchApp }) => {
+  await page.waitForURL("**/wordbook/*");
+  await launchApp(`/entry?wordbookId=${page.url().split("/").at(-1)}`);
+};
+
+export const scenes: Scene[] = [
+  createScene("list-empty", undefined),
+  createScene("list", async (store, services) => {
+    await seedWordbook(store, LONG_NAME);
+    await seedOwner(store, services);
+  }),
+  createScene(
+    "list-name-error",
+    seedLibrary,
+    pressButton("wordbooks.new"),
+    fillField("wordbooks.nameDialog.label", LONG_NAME.repeat(2)),
+  ),
+  createScene("list-notices", seedRevoked),
+  createScene("local", seedLibrary, openWeak),
+  createScene("local-empty", seedLibrary, pressText("Empty")),
+  createScene("local-long-text", seedLibrary, pressText(LONG_NAME)),
+  createScene("local-long-entry", seedLibrary, pressText(LONG_NAME), pressText(LONG_TEXT.headword)),
+  createScene(
+    "local-undo",
+    seedLibrary,
+    openWeak,
+    pressText("tentative"),
+    pressButton("common.delete"),
+  ),
+  createScene("local-delete", seedLibrary, openWeak, openMenu, pressButton("common.delete")),
+  createScene(
+    "local-search",
+    seedFullWordbook,
+    openWeak,
+    openSearch,
+    fillField("wordbooks.detail.searchPlaceholder", "199"),
+  ),
+  createScene(
+    "local-no-matches",
+    seedLibrary,
+    openWeak,
+    openSearch,
+    fillField("wordbooks.detail.searchPlaceholder", "budget"),
+  ),
+  { name: "local-missing", route: "/wordbook/missing" },
+  createScene(
+    "editor",
+    seedLibrary,
+    openWeak,
+    pressText("reimburse"),
+    pressButton("wordbooks.entry.edit"),
+  ),
+  createScene(
+    "editor-errors",
+    seedLibrary,
+    openWeak,
+    openEditor,
+    fillField("wordbooks.editor.field.example", "long ".repeat(220)),
+    save,
+  ),
+  createScene("editor-full", seedFullWordbook, openWeak, openEditor, ...fillEntry, save),
+  { ...createScene("editor-picker", seedOwner, ...fillEntry, save), route: "/entry" },
+  createScene("editor-read-only", createSharedSeed("read"), openWeak, openLockedEditor),
+  createScene("shared", seedOwner, openWeak),
+  { ...createScene("shared-offline", seedOwner, openWeak), isOffline: true },
+  createScene("shared-error", createSharedSeed("edit"), failRequests, openWeak),
+  createScene(
+    "shared-signed-out",
+    async (store, services) => {
+      await seedSharedWordbook(store, services, "owner");
+      await store.dispatch(signOut());
+    },
+    openWeak,
+  ),
+  createScene("shared-conflict", seedOwner, openWeak, pressButton("wordbooks.conflict.resolve")),
+  createScene("shared-entry", seedOwner, openWeak, pressText("itinerary")),
+  createScene("shared-members", seedOwner, openWeak, pressText("Y")),
+  createScene("shared-menu", seedOwner, openWeak, openMenu),
+  createScene(
+    "shared-leave-offline",
+    createSharedSeed("edit"),
+    openWeak,
+    goOffline,
+    openMenu,
+    pressButton("wordbooks.removal.leave.label"),
+    pressButton("wordbooks.removal.leave.label"),
+  ),
+  createScene("shared-reader", createSharedSeed("read", seedConflict), openWeak),
+  createScene("shared-replaced", seedReplaced, openWeak),
+  createScene("shared-recovery", seedRevoked, pressButton("common.open")),
+  createScene("history", seedReplaced, pressButton("wordbooks.history.title")),
+  createScene("history-deleted", seedOwner, ...openDeletedWords),
+  createScene("history-deleted-empty", createSharedSeed("edit"), ...openDeletedWords),
+  createScene("history-offline", seedReplaced, goOffline, pressButton("wordbooks.history.title")),
+];

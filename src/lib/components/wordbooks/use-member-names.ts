@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "@/src/lib/store/hooks";
+import { selectAccountId } from "@/src/lib/store/session-slice";
+import { findMemberName, type Wordbook } from "@/src/lib/wordbooks/wordbook";
+
+/** Names the author of a change: "You", a display name or "A former member". */
+export function useMemberNames(wordbook: Wordbook) {
+  const { t } = useTranslation();
+  const accountId = useAppSelector(selectAccountId);
+
+  function getMemberName(userId: string | undefined, { isInSentence = false } = {}): string {
+    const suffix = isInSentence ? "InSentence" : "";
+    if (userId !== undefined && userId === accountId) return t(`wordbooks.member.you${suffix}`);
+    return findMemberName(wordbook, userId) ?? t(`wordbooks.member.former${suffix}`);
+  }
+
+  return { accountId, getMemberName };
+}

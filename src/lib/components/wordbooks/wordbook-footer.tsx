@@ -1,0 +1,41 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/src/lib/components/button";
+import { ButtonRow } from "@/src/lib/components/button-row";
+import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
+
+type Props = { wordbook: Wordbook };
+
+export function WordbookFooter({ wordbook }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id } = wordbook;
+  const hasEntries = wordbook.entryCount > 0;
+
+  return (
+    <ButtonRow>
+      {hasEntries && (
+        <Button
+          variant="surface"
+          icon="headphones"
+          label={t("common.readAloud")}
+          onPress={() => router.navigate(`/player?scope=wordbook&id=${id}`)}
+        />
+      )}
+      {isWordbookActionAllowed(wordbook, "set_grants") && (
+        <Button
+          variant="surface"
+          icon="account-plus-outline"
+          label={t("wordbooks.detail.share")}
+          onPress={() => router.navigate(`/wordbook/${id}/access`)}
+        />
+      )}
+      {hasEntries && (
+        <Button
+          label={t("common.test")}
+          onPress={() => router.navigate(`/test/setup?scope=wordbook&id=${id}`)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

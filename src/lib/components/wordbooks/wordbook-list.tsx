@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/src/lib/components/icon-button";
+import { ListCell } from "@/src/lib/components/list-cell";
+import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
+import { useAppSelector } from "@/src/lib/store/hooks";
+import { selectNotices } from "@/src/lib/sync/notices";
+import type { Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { NoticeBanners } from "./notice-banners";
+import { useSheetSelection } from "./use-sheet-selection";
+import { WordbookMenu } from "./wordbook-menu";
+import { WordbookRow } from "./wordbook-row";
+
+type Props = { wordbooks: Wordbook[] };
+
+export function WordbookList({ wordbooks }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const hasNotices = useAppSelector((state) => selectNotices(state).length > 0);
+  const menu = useSheetSelection(wordbooks);
+
+  return (
+    <>
+      <FlashList
+        data={wordbooks}
+        keyExtractor={(wordbook) => wordbook.id}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        // A new wordbook is inserted at the top and must not stay scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={hasNotices && styles.notices}>
+            <NoticeBanners />
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === wordbooks.length - 1}>
+            <WordbookRow
+              wordbook={item}
+              trailing={
+                <IconButton
+                  icon="dots-vertical"
+                  label={t("wordbooks.options", { name: item.name })}
+                  color="textSecondary"
+                  onPress={() => menu.openSheet(item)}
+                />
+              }
+              onPress={() => router.navigate(`/wordbook/${item.id}`)}
+              onLongPress={() => menu.openSheet(item)}
+            />
+          </ListCell>
+        )}
+      />
+      {menu.item && (
+        <WordbookMenu wordbook={menu.item} isOpen={menu.isOpen} onClose={menu.closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: 12, paddingBottom: 12 },
+});

@@ -1,0 +1,102 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { IconName } from "@/src/lib/components/icon";
+import { MenuSheet } from "@/src/lib/components/menu-sheet";
+import { useToast } from "@/src/lib/contexts/toast-context";
+import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
+import { selectIsSignedIn } from "@/src/lib/store/session-slice";
+import { renameWordbook } from "@/src/lib/store/wordbook-thunks";
+import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
+import { useExportWordbook } from "@/src/lib/wordbooks/export/use-export-wordbook";
+import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { getRemovalTypes, RemovalDialog, type RemovalType } from "./removal-dialog";
+import { getRefusalMessage } from "./wordbook-messages";
+import { WordbookNameDialog } from "./wordbook-name-dialog";
+
+const REMOVAL_ICONS: Record<RemovalType, IconName> = {
+  delete: "trash-can-outline",
+  remove: "cellphone-remove",
+  deleteForEveryone: "trash-can-outline",
+  leave: "exit-to-app",
+};
+
+type Props = { wordbook: Wordbook; isOpen: boolean; onClose: () => void; onRemoved?: () => void };
+
+/** The actions on a whole wordbook that the user's role allows, with their dialogs. */
+export function WordbookMenu({ wordbook, isOpen, onClose, onRemoved }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const exportWordbook = useExportWordbook();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const [dialog, setDialog] = useState<"rename" | RemovalType>();
+  const { id, name } = wordbook;
+  const canSync = isSignedIn && wordbook.cloud !== undefined;
+
+  async function submitName(newName: string) {
+    setDialog(undefined);
+    if (newName === name) return;
+    const status = await dispatch(renameWordbook(id, newName));
+    if (status !== "saved") showToast(getRefusalMessage(t, status));
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isOpen={isOpen}
+        title={name}
+        onClose={onClose}
+        items={[
+          canSync && {
+            icon: "sync",
+            label: t("wordbooks.menu.syncNow"),
+            onPress: () => dispatch(syncWordbook(id)),
+          },
+          isWordbookActionAllowed(wordbook, "rename") && {
+            icon: "pencil-outline",
+            label: t("wordbooks.menu.rename"),
+            onPress: () => setDialog("rename"),
+          },
+          isWordbookActionAllowed(wordbook, "edit_entries") && {
+            icon: "tray-arrow-down",
+            label: t("wordbooks.menu.import"),
+            onPress: () => router.navigate(`/import?wordbookId=${id}`),
+          },
+          wordbook.entryCount > 0 && {
+            icon: "tray-arrow-up",
+            label: t("wordbooks.menu.export"),
+            onPress: () => exportWordbook(wordbook),
+          },
+          canSync && {
+            icon: "delete-restore",
+            label: t("wordbooks.deleted.title"),
+            onPress: () => router.navigate(`/wordbook/${id}/deleted`),
+          },
+          ...getRemovalTypes(wordbook).map((type) => ({
+            icon: REMOVAL_ICONS[type],
+            label: t(`wordbooks.removal.${type}.label`),
+            isDestructive: true,
+            onPress: () => setDialog(type),
+          })),
+        ]}
+      />
+      {dialog === "rename" && (
+        <WordbookNameDialog
+          currentName={name}
+          onSubmit={submitName}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+      {dialog && dialog !== "rename" && (
+        <RemovalDialog
+          wordbook={wordbook}
+          type={dialog}
+          onRemoved={onRemoved}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+    </>
+  );
+}
