@@ -8,6 +8,7 @@ import { registerApp } from "@/src/register-app";
 import { createPreviewAudio } from "./stand-ins/audio";
 import { createPreviewDictionary } from "./stand-ins/dictionary";
 import { createPreviewFiles } from "./stand-ins/files";
+import { createPreviewMediaSession } from "./stand-ins/media-session";
 import { createPreviewShare } from "./stand-ins/share";
 import { createPreviewSpeech } from "./stand-ins/speech";
 import { createPreviewSecureStorage, createPreviewStorage } from "./stand-ins/storage";
@@ -17,6 +18,7 @@ registerApp({
   dictionary: createPreviewDictionary(),
   files: createPreviewFiles(),
   haptics: { playFeedback: noop },
+  mediaSession: createPreviewMediaSession(),
   network: createNetworkService(`${location.origin}/api`),
   secureStorage: createPreviewSecureStorage(),
   share: createPreviewShare(),

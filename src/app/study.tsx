@@ -1,14 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
-import { NotFoundScreen } from "@/src/lib/components/not-found-screen";
 import { StudyDeck } from "@/src/lib/components/study/study-deck";
 import { WordSourceLoader } from "@/src/lib/components/word-source-loader";
 import { findGroup } from "@/src/lib/content/words";
 import { useSetting } from "@/src/lib/hooks/use-setting";
 
 export default function StudyRoute() {
-  const { t } = useTranslation();
   const {
     scope,
     id = "",
@@ -21,14 +18,10 @@ export default function StudyRoute() {
   }, [scope, id, setLastStudiedGroupId]);
 
   return (
-    <WordSourceLoader helpKey="study.help.cards">
-      {(source) =>
-        source.items.length === 0 ? (
-          <NotFoundScreen message={t("study.noWords")} />
-        ) : (
-          <StudyDeck source={source} initialIndex={Number.parseInt(index ?? "", 10) || 0} />
-        )
-      }
+    <WordSourceLoader helpKey="study.help.cards" requiresWords>
+      {(source) => (
+        <StudyDeck source={source} initialIndex={Number.parseInt(index ?? "", 10) || 0} />
+      )}
     </WordSourceLoader>
   );
 }

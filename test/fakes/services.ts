@@ -3,6 +3,7 @@ import { createFakeAudio } from "./audio";
 import { createFakeDictionary } from "./dictionary";
 import { createFakeFiles } from "./files";
 import { createFakeHaptics } from "./haptics";
+import { createFakeMediaSession } from "./media-session";
 import { createFakeNetwork } from "./network";
 import { createFakeShare } from "./share";
 import { createFakeSpeech } from "./speech";
@@ -17,6 +18,7 @@ function createDefaultFakes() {
     dictionary: createFakeDictionary(),
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
+    mediaSession: createFakeMediaSession(),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(),
     share: createFakeShare(),

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { findGroup } from "@/src/lib/content/words";
 import { updateSettings } from "@/src/lib/store/settings-slice";
+import { createFakeAudio } from "@/test/fakes/audio";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
 import { seedStudyHistory } from "@/test/support/seed-study-history";
@@ -166,5 +167,32 @@ describe("synonyms", () => {
     await pressControl("Play fare");
 
     expect(services.speech.utterances).toMatchObject([{ text: "fare", language: "en" }]);
+  });
+});
+
+describe("reading player", () => {
+  const PLAYER_ROUTE = "/player?scope=level&id=600-1";
+  const createHeldServices = () =>
+    createFakeServices({ audio: createFakeAudio({ finishesImmediately: false }) });
+
+  test("resumes at the same word with the same settings after a restart", async () => {
+    const { services } = await renderApp({ route: PLAYER_ROUTE, services: createHeldServices() });
+    await pressControl("Next word");
+    await pressControl("Longer pause");
+    await screen.unmount();
+
+    await renderApp({ route: PLAYER_ROUTE, services });
+
+    expect(await screen.findByText("2 / 20")).toBeVisible();
+    expect(screen.getByText("3 s")).toBeVisible();
+  });
+
+  test("closing the screen stops the sound and releases the lock screen", async () => {
+    const { services } = await renderApp({ route: PLAYER_ROUTE, services: createHeldServices() });
+
+    await pressControl("Close");
+
+    expect(services.audio.isPlaying()).toBe(false);
+    expect(services.mediaSession.session.isOpen).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { convertWordToItem } from "@/src/lib/content/study-item";
@@ -11,6 +11,8 @@ import type { QuizSource } from "@/src/lib/quiz/quiz-types";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectReviewSource } from "@/src/lib/store/progress-selectors";
 import { convertEntryToItem } from "@/src/lib/wordbooks/entry-item";
+import { Button } from "./button";
+import { EmptyState } from "./empty-state";
 import { ErrorState } from "./error-state";
 import { LoadingState } from "./loading-state";
 import { NotFoundScreen } from "./not-found-screen";
@@ -19,6 +21,8 @@ import { Screen } from "./screen";
 type Props = {
   /** For the loading and error states. */
   helpKey: HelpKey;
+  /** Shows a message instead of `children` when a wordbook has no words. */
+  requiresWords?: boolean;
   children: (source: QuizSource) => ReactNode;
 };
 
@@ -69,8 +73,9 @@ function SynonymSetLoader({ id, children }: ScopeProps) {
   return source ? children(source) : <NotFoundScreen />;
 }
 
-function WordbookLoader({ id, helpKey, children }: ScopeProps) {
+function WordbookLoader({ id, helpKey, requiresWords, children }: ScopeProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   const { wordbook, entries, status, reloadEntries } = useWordbookEntries(id);
   const title = wordbook?.name;
   const source = useMemo(
@@ -82,13 +87,18 @@ function WordbookLoader({ id, helpKey, children }: ScopeProps) {
   );
 
   if (!source) return <NotFoundScreen />;
-  if (status === "loaded") return children(source);
+  if (status === "loaded" && (entries.length > 0 || !requiresWords)) return children(source);
   return (
     <Screen title={source.title} helpKey={helpKey}>
-      {status === "loading" ? (
-        <LoadingState />
-      ) : (
-        <ErrorState message={t("study.loadFailed")} onRetry={reloadEntries} />
+      {status === "loading" && <LoadingState />}
+      {status === "error" && <ErrorState message={t("study.loadFailed")} onRetry={reloadEntries} />}
+      {status === "loaded" && (
+        <EmptyState message={t("study.noWords")}>
+          <Button
+            label={t("study.openWordbook")}
+            onPress={() => router.dismissTo(`/wordbook/${id}`)}
+          />
+        </EmptyState>
       )}
     </Screen>
   );

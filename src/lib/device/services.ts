@@ -4,6 +4,7 @@ import { createAudioService } from "./audio";
 import { createDictionaryService } from "./dictionary";
 import { createFileService } from "./files";
 import { createHapticsService } from "./haptics";
+import { createMediaSessionService } from "./media-session";
 import { createNetworkService } from "./network";
 import { createSecureStorage } from "./secure-storage";
 import { createShareService } from "./share";
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     dictionary: createDictionaryService(),
     files: createFileService(),
     haptics: createHapticsService(),
+    mediaSession: createMediaSessionService(),
     network: createNetworkService(Constants.expoConfig?.extra?.apiUrl),
     secureStorage: createSecureStorage(),
     share: createShareService(),

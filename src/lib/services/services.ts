@@ -2,6 +2,7 @@ import type { AudioService } from "./audio";
 import type { DictionaryService } from "./dictionary";
 import type { FileService } from "./files";
 import type { HapticsService } from "./haptics";
+import type { MediaSessionService } from "./media-session";
 import type { NetworkService } from "./network";
 import type { ShareService } from "./share";
 import type { SpeechService } from "./speech";
@@ -14,6 +15,7 @@ export type Services = {
   dictionary: DictionaryService;
   files: FileService;
   haptics: HapticsService;
+  mediaSession: MediaSessionService;
   network: NetworkService;
   secureStorage: SecureStorage;
   share: ShareService;

@@ -7,6 +7,10 @@ import type { AppThunk } from "./thunk";
 
 const SETTINGS_KEY = "settings";
 
+export const MAX_READING_REPEAT_COUNT = 3;
+export const MAX_READING_PAUSE_SECONDS = 5;
+export const READING_RATES = [0.75, 1, 1.25, 1.5] as const;
+
 // Every field has a default, so settings stored before a field existed still load.
 const settingsSchema = z.object({
   hasChosenTarget: z.boolean().default(false),
@@ -21,6 +25,12 @@ const settingsSchema = z.object({
   testChoiceCount: z.int().min(MIN_CHOICE_COUNT).max(MAX_CHOICE_COUNT).default(4),
   testOrder: z.enum(["sequential", "shuffled"]).default("shuffled"),
   testQuestionCount: z.union([z.int().positive(), z.literal("all")]).default(20),
+  readingRepeatCount: z.int().min(1).max(MAX_READING_REPEAT_COUNT).default(1),
+  readingPauseSeconds: z.int().min(0).max(MAX_READING_PAUSE_SECONDS).default(2),
+  readingRate: z.literal(READING_RATES).default(1),
+  isMeaningRead: z.boolean().default(true),
+  isReadingLooped: z.boolean().default(false),
+  readingPositions: z.array(z.object({ scopeId: z.string(), index: z.int().min(0) })).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

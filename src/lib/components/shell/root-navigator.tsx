@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { useSessionExpiry } from "@/src/lib/components/account/use-session-expiry";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { startAutoSync } from "@/src/lib/sync/auto-sync";
@@ -10,6 +11,7 @@ export function RootNavigator() {
   const palette = usePalette();
 
   useEffect(() => dispatch(startAutoSync()), [dispatch]);
+  useSessionExpiry();
 
   return (
     <Stack
@@ -19,6 +21,9 @@ export function RootNavigator() {
         // A back swipe from anywhere on the screen would compete with turning cards.
         fullScreenGestureEnabled: false,
       }}
-    />
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="player" options={{ animation: "slide_from_bottom" }} />
+    </Stack>
   );
 }
