@@ -141,6 +141,15 @@ test("keeps two drafts of one word in two recovery wordbooks", async () => {
   expect(member.getNames()).toEqual(["Weak", RECOVERY_NAME, RECOVERY_NAME]);
 });
 
+test("fills in a draft's empty required field", async () => {
+  const { member, id } = await createSharedWordbook({ role: "read" });
+  const wordbook = selectWordbook(member.getState(), id)!;
+
+  await member.dispatch(saveDraftToRecovery(wordbook, createText("agenda", " ")));
+
+  expect(await member.getMeaningsByName(RECOVERY_NAME)).toEqual(["—"]);
+});
+
 test("only leaves a shared wordbook that a collaborator deletes on their phone", async () => {
   const { owner, member, id } = await createSharedWordbook();
 

@@ -112,6 +112,7 @@ export async function syncDevices(...devices: TestDevice[]) {
 
 /** Aiko owns "Weak", and Ben has downloaded it with `role`. */
 export async function createSharedWordbook({
+  cloud = createTestCloud(),
   role = "edit" as GrantRole,
   texts = [
     createText("budget", "予算"),
@@ -119,7 +120,6 @@ export async function createSharedWordbook({
     createText("invoice", "請求書"),
   ],
 } = {}) {
-  const cloud = createTestCloud();
   const owner = await createTestDevice(cloud);
   const member = await createTestDevice(cloud);
   await owner.signUp("Aiko");

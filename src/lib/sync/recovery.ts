@@ -17,6 +17,9 @@ import {
 import { getServerTime } from "./device";
 import { addNotice } from "./notices";
 
+/** Stands for a required field that a draft lacks, so that the entry can be backed up. */
+const EMPTY_FIELD_TEXT = "—";
+
 /**
  * Copies `texts` to the recovery wordbooks of `source`, skipping those that are already there.
  * Resolves to whether they are all stored: only then may the caller drop them. Requires
@@ -66,8 +69,13 @@ export function saveDraftToRecovery(
   source: Wordbook,
   draft: EntryText,
 ): AppThunk<Promise<boolean>> {
+  const text = getEntryText({
+    ...draft,
+    headword: draft.headword.trim() || EMPTY_FIELD_TEXT,
+    meaning: draft.meaning.trim() || EMPTY_FIELD_TEXT,
+  });
   return (dispatch, _getState, { wordbookLock }) =>
-    wordbookLock(() => dispatch(recoverTexts(source, [getEntryText(draft)], "access")));
+    wordbookLock(() => dispatch(recoverTexts(source, [text], "access")));
 }
 
 function serializeText(text: EntryText): string {
