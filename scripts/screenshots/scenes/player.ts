@@ -4,6 +4,7 @@ import type { Scene } from "../scene";
 const route = "/player?scope=level&id=600-1";
 
 export const scenes: Scene[] = [
+  { name: "playing", route },
   {
     name: "paused",
     route,
@@ -16,12 +17,7 @@ export const scenes: Scene[] = [
           readingRate: 1.25,
         }),
       ),
-  },
-  {
-    name: "playing",
-    route,
-    // A browser plays sound only after a tap.
     interact: ({ page, t }) =>
-      page.getByRole("button", { name: t("player.play"), exact: true }).click(),
+      page.getByRole("button", { name: t("player.pause"), exact: true }).click(),
   },
 ];
