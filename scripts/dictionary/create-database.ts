@@ -11,6 +11,7 @@ import { loadWordNet } from "./wordnet";
 const SCHEMA = `
   CREATE TABLE entries (id INTEGER PRIMARY KEY, key TEXT NOT NULL, json TEXT NOT NULL);
   CREATE INDEX entries_by_key ON entries (key);
+  CREATE INDEX entries_by_initial ON entries (substr(key, 1, 1));
   CREATE TABLE forms (form TEXT, key TEXT, PRIMARY KEY (form, key)) WITHOUT ROWID;
   CREATE TABLE glosses (
     term TEXT, entry_id INTEGER, cost INTEGER NOT NULL, PRIMARY KEY (term, entry_id)

@@ -45,7 +45,7 @@ const RELATIVE_POINTER_SYMBOLS = ["+", "\\"];
 /** The usage domains "disparagement", "ethnic slur" and "obscenity". */
 const OFFENSIVE_DOMAIN_IDS = ["n06730109", "n06731706", "n07139048"];
 const OFFENSIVE_GLOSS_PATTERN =
-  /(offensive|derogatory|disparaging|obscene|vulgar) (term|name|slang|word)|ethnic slur/;
+  /(offensive|derogatory|disparaging|obscene|vulgar) (term|name|slang|word)|ethnic slur|poor White person|timid man or boy/;
 
 function readLines(name: string): string[] {
   return fs

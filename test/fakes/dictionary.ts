@@ -1,11 +1,10 @@
 import { readFileSync } from "node:fs";
-import type { InitSqlJsStatic } from "sql.js";
+import initSqlJs from "sql.js";
 import { createSqlJsDictionary } from "@/dev/stand-ins/sql-js-dictionary";
 import { DATABASE_PATH } from "@/scripts/dictionary/paths";
 import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
 
 const openDatabase = cacheSuccess(async () => {
-  const initSqlJs: InitSqlJsStatic = require("sql.js/dist/sql-wasm.js");
   const binary = readFileSync(require.resolve("sql.js/dist/sql-wasm.wasm"));
   const { Database } = await initSqlJs({
     // Synchronous compilation finishes before a `findBy` query exhausts its fake timeout.

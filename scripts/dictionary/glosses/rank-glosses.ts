@@ -14,7 +14,7 @@ const WEIGHTS = {
   freeDictSense: 0.7,
   bothSources: 2,
   wordNetOverlap: 1.6,
-  laterSense: -0.9,
+  laterSense: -1.35,
   laterGloss: -0.7,
   qualifier: -0.7,
   specialized: -1.6,
@@ -27,6 +27,9 @@ const WEIGHTS = {
 };
 const MAXIMUM_GLOSS_COUNT = 3;
 const MAXIMUM_GLOSS_LENGTH = 14;
+/** Sentences, full-width Latin text, and discriminatory terms that the sources leave unmarked. */
+const UNUSABLE_GLOSS_PATTERN =
+  /[、。Ａ-ｚ０-９]|気違い|きちがい|キチガイ|めくら|つんぼ|びっこ|かたわ$|片輪|土人|支那|黒んぼ|毛唐|白痴|唖|乞食|屠殺|精薄|低能|精神分裂|痴呆/;
 /** A later gloss is kept only if its score is within this distance of the best one. */
 const SCORE_RANGE = 2;
 /** The part of speech of the relatives that can supply a gloss: postponement gives 延期する. */
@@ -69,7 +72,7 @@ function scoreMatch(match: EdictMatch, senses: WordNetSense[]): number {
   return (
     WEIGHTS.commonWord * Number(sense.isCommon) +
     WEIGHTS.wordNetOverlap * measureOverlap(match, senses) +
-    WEIGHTS.laterSense * Math.log2(sense.senseIndex + 1) * 1.5 +
+    WEIGHTS.laterSense * Math.log2(sense.senseIndex + 1) +
     WEIGHTS.laterGloss * Math.log2(glossIndex + 1) +
     WEIGHTS.qualifier * Number(hasQualifier) +
     WEIGHTS.specialized * Number(sense.isSpecialized)
@@ -126,7 +129,7 @@ export function createGlossRanker(edict: EdictEntry[], freeDict: FreeDictTransla
     const freeDictGlosses = listFreeDictGlosses(headword, pos);
     const texts = uniq([...edictGlosses, ...freeDictGlosses].map(({ text }) => text));
     const candidates = texts
-      .filter((text) => text.length <= MAXIMUM_GLOSS_LENGTH && !/[、。Ａ-ｚ０-９]/.test(text))
+      .filter((text) => text.length <= MAXIMUM_GLOSS_LENGTH && !UNUSABLE_GLOSS_PATTERN.test(text))
       .map((text) => {
         const edictScores = edictGlosses.filter((gloss) => gloss.text === text).map((g) => g.score);
         const translations = freeDictGlosses.filter((gloss) => gloss.text === text);

@@ -14,7 +14,13 @@ type Props = { entry: DictionaryEntry; sense: Sense; isSelected: boolean; onSele
 export function SenseRow({ entry, sense, isSelected, onSelect }: Props) {
   return (
     <View>
-      <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.sense}>
+      <Touchable
+        role="radio"
+        aria-label={sense.text}
+        aria-checked={isSelected}
+        onPress={onSelect}
+        style={styles.sense}
+      >
         <Icon
           name={isSelected ? "radiobox-marked" : "radiobox-blank"}
           size={22}

@@ -12,18 +12,25 @@ const SURROUNDING_PUNCTUATION = /^[\s"'“”「」『』(),.!?:;、。]+|[\s"'�
 
 // Parameters: first word, the remaining words, key, end of the prefix range.
 // The order is exact match, headwords of an inflected form, then prefix matches by rank.
-const HEADWORD_SQL = `
-  WITH matches (id, tier) AS (
-    SELECT id, 0 FROM entries WHERE key = ?3
-    UNION ALL
-    SELECT id, 1 FROM forms JOIN entries ON entries.key = forms.key || ?2 WHERE form = ?1
-    UNION ALL
-    SELECT * FROM (
-      SELECT id, 2 FROM entries INDEXED BY entries_by_key
-      WHERE key > ?3 AND key < ?4 ORDER BY id LIMIT ${MAX_RESULT_COUNT}
+function createHeadwordSql(prefixSource: string): string {
+  return `
+    WITH matches (id, tier) AS (
+      SELECT id, 0 FROM entries WHERE key = ?3
+      UNION ALL
+      SELECT id, 1 FROM forms JOIN entries ON entries.key = forms.key || ?2 WHERE form = ?1
+      UNION ALL
+      SELECT * FROM (SELECT id, 2 FROM ${prefixSource} ORDER BY id LIMIT ${MAX_RESULT_COUNT})
     )
-  )
-  SELECT json FROM matches JOIN entries USING (id) ORDER BY tier, id`;
+    SELECT json FROM matches JOIN entries USING (id) ORDER BY tier, id`;
+}
+
+const PREFIX_SQL = createHeadwordSql(
+  "entries INDEXED BY entries_by_key WHERE key > ?3 AND key < ?4",
+);
+/** One letter matches thousands of keys, which its own index already holds in rank order. */
+const INITIAL_SQL = createHeadwordSql(
+  "entries INDEXED BY entries_by_initial WHERE substr(key, 1, 1) = ?3 AND key < ?4",
+);
 
 // Parameters: key, end of the prefix range.
 // The order is whole glosses (延期, 延期する), glosses that start with the key, then any meaning
@@ -69,7 +76,8 @@ export async function searchDictionary(
 
   const [firstWord = ""] = key.split(" ");
   const parameters = [firstWord, key.slice(firstWord.length), key, rangeEnd];
-  const entries = await queryEntries(dictionary, HEADWORD_SQL, parameters);
+  const sql = key.length === 1 ? INITIAL_SQL : PREFIX_SQL;
+  const entries = await queryEntries(dictionary, sql, parameters);
   return uniqBy(entries, ({ headword }) => headword).slice(0, MAX_RESULT_COUNT);
 }
 
