@@ -40,6 +40,8 @@ export type BatchResult = {
   entryCount: number;
   outcomes: Record<string, Outcome>;
   changedEntries: StoredEntry[];
+  /** None of `changedEntries` existed before the batch. */
+  isAppendOnly: boolean;
   /** Empty if the log held every mutation. No commit is written in that case. */
   records: MutationRecord[];
 };
@@ -82,6 +84,7 @@ export function applyMutations(batch: Batch): BatchResult {
     entryCount: index.getCount(),
     outcomes: Object.fromEntries(outcomes),
     changedEntries: [...changedEntries.values()],
+    isAppendOnly: !batch.entries.some(({ id }) => changedEntries.has(id)),
     records,
   };
 }

@@ -8,6 +8,8 @@ import {
 import { MAX_ENTRY_COUNT } from "./limits";
 import type { EntryMutation, MutationOfType, Outcome } from "./mutations";
 
+const UNIX_EPOCH = "1970-01-01T00:00:00.000Z";
+
 /** What concurrency detection needs from an entry's applied text writes and deletions. */
 export type WriteSummary = {
   /** The `userId:clientId` pair of the last write. */
@@ -75,6 +77,9 @@ export function resolveMutation(
 
 /** Limits a device's timestamp to the range from the Unix epoch to `serverTime`. */
 export function clampTimestamp(timestamp: string, serverTime: string): string {
+  // Strings in the format of `toISOString` compare like their times, at a fraction of the cost.
+  const isCanonical = timestamp.length === UNIX_EPOCH.length && timestamp.endsWith("Z");
+  if (isCanonical && timestamp >= UNIX_EPOCH && timestamp <= serverTime) return timestamp;
   const time = Math.min(Date.parse(timestamp), Date.parse(serverTime));
   return new Date(Math.max(time, 0)).toISOString();
 }

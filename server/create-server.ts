@@ -1,17 +1,23 @@
+import { constants } from "node:zlib";
+
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import fastify from "fastify";
-import { jsonSchemaTransform, serializerCompiler } from "fastify-type-provider-zod";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
 import { ProtocolError } from "@/protocol/errors";
 
 import type { Dependencies } from "./dependencies";
-import { compileValidator, sendError } from "./plugins/errors";
+import { sendError } from "./plugins/errors";
 import { registerRateLimits } from "./plugins/rate-limits";
+import { compileSerializer, compileValidator } from "./plugins/schemas";
 import { registerApiRoutes } from "./routes/api";
 import { registerOperationRoutes } from "./routes/operations";
 import { registerPageRoutes } from "./routes/pages";
+
+/** Each chunk is a round trip to the thread pool. */
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 
 export async function createServer(dependencies: Dependencies) {
   const { config, database } = dependencies;
@@ -33,7 +39,7 @@ export async function createServer(dependencies: Dependencies) {
   });
 
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.removeContentTypeParser("text/plain");
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(() => {
@@ -58,6 +64,12 @@ export async function createServer(dependencies: Dependencies) {
   await server.register(compress, {
     encodings: ["br", "gzip"],
     requestEncodings: ["gzip", "identity"],
+    // A full wordbook takes half the time of the default levels and is about 10% larger.
+    zlibOptions: { level: 2, chunkSize: COMPRESSION_CHUNK_BYTES },
+    brotliOptions: {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+      chunkSize: COMPRESSION_CHUNK_BYTES,
+    },
   });
   await server.register(swagger, {
     openapi: {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes, scrypt, timingSafeEqual } from "node:crypto";
+import { hash, randomBytes, scrypt, timingSafeEqual } from "node:crypto";
 
 type ScryptCost = { N: number; r: number; p: number };
 
@@ -12,7 +12,7 @@ export function createSecret(): string {
 }
 
 export function computeHash(text: string): string {
-  return createHash("sha256").update(text).digest("base64url");
+  return hash("sha256", text, "base64url");
 }
 
 /** Returns `scrypt$N$r$p$salt$key`, so that the cost can change without a migration. */

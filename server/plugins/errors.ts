@@ -1,17 +1,6 @@
-import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from "fastify";
-import type { z } from "zod";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { createMalformedBodyError, parseRequestPart, ProtocolError } from "@/protocol/errors";
-
-export const compileValidator: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (value) => {
-    try {
-      return { value: parseRequestPart(schema, value) };
-    } catch (error) {
-      return { error: error as Error };
-    }
-  };
+import { createMalformedBodyError, ProtocolError } from "@/protocol/errors";
 
 /** Answers every failure in the protocol's error format. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {

@@ -16,12 +16,12 @@ import { createMutationInsert } from "./mutations";
 export async function saveCommit(
   transaction: Database,
   { wordbookId, version, userId, serverTime }: Omit<Commit, "clientId">,
-  { name, entryCount, changedEntries, records }: Omit<BatchResult, "outcomes">,
+  { name, entryCount, changedEntries, records, isAppendOnly }: Omit<BatchResult, "outcomes">,
 ) {
   const commitId = randomUUID();
   await sql`
-    with saved_entries as (${createEntryUpsert(changedEntries)}),
-    saved_mutations as (${createMutationInsert(wordbookId, version, records)}),
+    with saved_entries as (${createEntryUpsert({ wordbookId, version }, changedEntries, isAppendOnly)}),
+    saved_mutations as (${createMutationInsert({ wordbookId, version }, records)}),
     saved_commit as (
       insert into commits (wordbook_id, version, commit_id, user_id)
       values (${wordbookId}, ${version}, ${commitId}, ${userId})

@@ -2,10 +2,11 @@ import { sql } from "kysely";
 
 import type { MutationRecord } from "@/protocol/apply-mutations";
 import type { Mutation, Outcome } from "@/protocol/mutations";
+import type { Commit } from "@/protocol/resolve-mutation";
 import type { Revision } from "@/protocol/wordbooks";
 
 import type { Database } from "../database";
-import type { Tables } from "../tables";
+import { createBulkInsert, type BulkColumns } from "./bulk-insert";
 
 /** Returns the outcomes of those `mutations` that the log already holds, by `mutationId`. */
 export async function getLoggedOutcomes(
@@ -24,27 +25,22 @@ export async function getLoggedOutcomes(
   return new Map(rows.map(({ id, outcome }) => [id, outcome]));
 }
 
+const MUTATION_COLUMNS: BulkColumns<"mutations", MutationRecord> = {
+  mutation_id: ["text", (record) => record.mutationId],
+  batch_index: ["integer", (_, index) => index],
+  type: ["text", (record) => record.type],
+  outcome: ["text", (record) => record.outcome],
+  updated_at: ["timestamptz", (record) => record.updatedAt],
+  history_entry_id: ["uuid", (record) => record.historyEntryId],
+  entry: ["json", (record) => JSON.stringify(record.entry)],
+};
+
 /** One statement that appends all of `records` to the log. */
 export function createMutationInsert(
-  wordbookId: string,
-  version: number,
+  commit: Pick<Commit, "wordbookId" | "version">,
   records: MutationRecord[],
 ) {
-  const rows = records.map((record, index): Record<keyof Tables["mutations"], unknown> => ({
-    wordbook_id: wordbookId,
-    mutation_id: record.mutationId,
-    version,
-    batch_index: index,
-    type: record.type,
-    outcome: record.outcome,
-    updated_at: record.updatedAt,
-    history_entry_id: record.historyEntryId,
-    entry: record.entry,
-  }));
-  return sql`
-    insert into mutations
-    select * from json_populate_recordset(null::mutations, ${JSON.stringify(rows)})
-  `;
+  return createBulkInsert("mutations", MUTATION_COLUMNS, commit, records);
 }
 
 /** The latest revision comes first. */

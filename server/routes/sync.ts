@@ -37,13 +37,16 @@ export const syncHandlers = {
       const { summary, commitId, serverTime } = state;
       const isReset = isCursorUnknown(body, state.sinceCommitId);
 
+      const isNewWordbook = summary.version === 0;
       const commit = { wordbookId: id, version: summary.version + 1, userId, clientId, serverTime };
       const result = applyMutations({
         commit,
         mutations,
         wordbook: summary,
-        entries: await listEntriesForBatch(transaction, id, mutations),
-        loggedOutcomes: await getLoggedOutcomes(transaction, id, mutations),
+        entries: isNewWordbook ? [] : await listEntriesForBatch(transaction, id, mutations),
+        loggedOutcomes: isNewWordbook
+          ? new Map()
+          : await getLoggedOutcomes(transaction, id, mutations),
         isReset,
       });
       // Reading before the write avoids fetching the rows that `result` already holds.
@@ -51,7 +54,6 @@ export const syncHandlers = {
       const entriesById = new Map(
         [...earlierChanges, ...result.changedEntries].map((entry) => [entry.id, entry]),
       );
-      const isNewWordbook = summary.version === 0;
       const hasChanges = isNewWordbook || result.records.length > 0;
 
       return {

@@ -81,6 +81,12 @@ async function commitAuthorRemoval(transaction: Database, wordbookId: string, us
   await saveCommit(
     transaction,
     { wordbookId, version, userId, serverTime: wordbook.updated_at.toISOString() },
-    { name: wordbook.name, entryCount: wordbook.entry_count, changedEntries, records: [] },
+    {
+      name: wordbook.name,
+      entryCount: wordbook.entry_count,
+      changedEntries,
+      records: [],
+      isAppendOnly: false,
+    },
   );
 }
