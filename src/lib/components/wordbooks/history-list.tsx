@@ -4,12 +4,12 @@ import { EmptyState } from "@/src/lib/components/empty-state";
 import { ErrorState } from "@/src/lib/components/error-state";
 import { LoadingState } from "@/src/lib/components/loading-state";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
-import { useConnectionErrorMessage } from "./use-connection-error-message";
+import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-message";
 
 type Props<Item> = {
   /** `undefined` until the server has answered. */
   items: Item[] | undefined;
-  error: Parameters<ReturnType<typeof useConnectionErrorMessage>>[0] | undefined;
+  error: Parameters<ReturnType<typeof useRequestErrorMessage>>[0] | undefined;
   emptyMessage: string;
   getKey: (item: Item) => string;
   renderItem: ListRenderItem<Item>;
@@ -25,7 +25,7 @@ export function HistoryList<Item>({
   renderItem,
   onRetry,
 }: Props<Item>) {
-  const getErrorMessage = useConnectionErrorMessage();
+  const getErrorMessage = useRequestErrorMessage();
 
   if (!items && error) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
   if (!items) return <LoadingState />;

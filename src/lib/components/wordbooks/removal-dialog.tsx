@@ -5,7 +5,7 @@ import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { Dialog } from "@/src/lib/components/dialog";
 import { useToast } from "@/src/lib/contexts/toast-context";
-import { useConnectionErrorMessage } from "./use-connection-error-message";
+import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-message";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import type { RequestError } from "@/src/lib/sync/api-client";
 import { deleteWordbook, deleteWordbookForEveryone } from "@/src/lib/sync/remove-wordbook";
@@ -30,7 +30,7 @@ export function RemovalDialog({ wordbook, type, onRemoved, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorMessage = useConnectionErrorMessage();
+  const getErrorMessage = useRequestErrorMessage();
   const [error, setError] = useState<RequestError>();
   const { id, name, cloud, pendingCount } = wordbook;
 

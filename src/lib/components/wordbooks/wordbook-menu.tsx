@@ -66,7 +66,7 @@ export function WordbookMenu({ wordbook, isOpen, onClose, onRemoved }: Props) {
           },
           wordbook.entryCount > 0 && {
             icon: "tray-arrow-up",
-            label: t("wordbooks.menu.export"),
+            label: t("importExport.export.action"),
             onPress: () => exportWordbook(wordbook),
           },
           canSync && {
