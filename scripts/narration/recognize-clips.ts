@@ -8,6 +8,7 @@ import { runCommand, runFfmpeg } from "./run-command";
 import { withTemporaryDirectory } from "./temporary-directory";
 
 const MODEL_DIRECTORY = "/usr/share/pocketsphinx/model/en-us";
+const ACOUSTIC_MODEL_DIRECTORY = path.join(MODEL_DIRECTORY, "en-us");
 const DICTIONARY_PATH = path.join(MODEL_DIRECTORY, "cmudict-en-us.dict");
 const BATCH_SIZE = 100;
 /** The acoustic model expects 16 kHz PCM with silence around the utterance. */
@@ -31,18 +32,30 @@ async function decodeClips(clips: Clip[], directory: string) {
   }
 }
 
+/**
+ * Carries the cepstral mean across clips. The model's default estimates it for each clip, which
+ * in a one-syllable word subtracts the vowel itself.
+ */
+async function writeFeatureParameters(outputPath: string) {
+  const parameters = await readFile(path.join(ACOUSTIC_MODEL_DIRECTORY, "feat.params"), "utf8");
+  await writeFile(outputPath, parameters.replace("-cmn batch", "-cmn live"));
+}
+
 /** Returns the recognized words by `wordId`. All `clips` must have the same `kind`. */
 export function recognizeClips(clips: Clip[], languageModel: string) {
   return withTemporaryDirectory(async (directory) => {
     const controlPath = path.join(directory, "control.txt");
     const languageModelPath = path.join(directory, "model.lm");
     const hypothesisPath = path.join(directory, "hypotheses.txt");
+    const featureParametersPath = path.join(directory, "feat.params");
     await decodeClips(clips, directory);
+    await writeFeatureParameters(featureParametersPath);
     await writeFile(controlPath, clips.map((clip) => `${clip.wordId}\n`).join(""));
     await writeFile(languageModelPath, languageModel);
 
     const options = {
-      "-hmm": path.join(MODEL_DIRECTORY, "en-us"),
+      "-hmm": ACOUSTIC_MODEL_DIRECTORY,
+      "-featparams": featureParametersPath,
       "-dict": DICTIONARY_PATH,
       "-lm": languageModelPath,
       "-ctl": controlPath,
@@ -50,6 +63,8 @@ export function recognizeClips(clips: Clip[], languageModel: string) {
       "-adcin": "yes",
       "-cepdir": directory,
       "-cepext": ".raw",
+      "-dither": "yes",
+      "-seed": "1",
       "-remove_silence": "no",
       "-fwdflat": "no",
       "-bestpath": "no",
