@@ -4,12 +4,12 @@ import { EmptyState } from "@/src/lib/components/empty-state";
 import { ErrorState } from "@/src/lib/components/error-state";
 import { LoadingState } from "@/src/lib/components/loading-state";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
-import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-message";
+import { useRequestErrorMessage, type QueryError } from "@/src/lib/hooks/use-request-error-message";
 
 type Props<Item> = {
   /** `undefined` until the server has answered. */
   items: Item[] | undefined;
-  error: Parameters<ReturnType<typeof useRequestErrorMessage>>[0] | undefined;
+  error: QueryError | undefined;
   emptyMessage: string;
   getKey: (item: Item) => string;
   renderItem: ListRenderItem<Item>;

@@ -1,14 +1,19 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
 import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
+
+/** Below this window width, the three buttons fit on one line only without icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 type Props = { wordbook: Wordbook };
 
 export function WordbookFooter({ wordbook }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const { id } = wordbook;
   const hasEntries = wordbook.entryCount > 0;
 
@@ -17,7 +22,7 @@ export function WordbookFooter({ wordbook }: Props) {
       {hasEntries && (
         <Button
           variant="surface"
-          icon="headphones"
+          icon={hasIcons ? "headphones" : undefined}
           label={t("common.readAloud")}
           onPress={() => router.navigate(`/player?scope=wordbook&id=${id}`)}
         />
@@ -25,7 +30,7 @@ export function WordbookFooter({ wordbook }: Props) {
       {isWordbookActionAllowed(wordbook, "set_grants") && (
         <Button
           variant="surface"
-          icon="account-plus-outline"
+          icon={hasIcons ? "account-plus-outline" : undefined}
           label={t("wordbooks.detail.share")}
           onPress={() => router.navigate(`/wordbook/${id}/access`)}
         />
