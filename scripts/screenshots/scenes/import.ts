@@ -49,5 +49,5 @@ export const scenes: Scene[] = [
     page.getByRole("button", { name: t("importExport.submit", { count: 7 }) }).click(),
   ),
   createScene("refused", pasteMixedList, (context) => showRows(context, 2)),
-  createScene("over-limit", (context) => pasteText(context, LONG_LIST)),
+  createScene("over-limit", (context) => chooseFile(context, "all.csv", Buffer.from(LONG_LIST))),
 ];
