@@ -56,6 +56,14 @@ test("has pronunciations beyond the TOEIC words", () => {
   expect(entriesByHeadword.get("cat").ipa).toBe("kæt");
 });
 
+test.each([
+  ["record", "ˈrɛkərd"],
+  ["live", "lɪv"],
+  ["read", "rid"],
+])("pronounces the heteronym %j as its first sense", (headword, expected) => {
+  expect(entriesByHeadword.get(headword).ipa).toBe(expected);
+});
+
 test("leaves out slurs", () => {
   const slurs = ["chink", "coolie", "faggot", "jap", "kike", "nigger", "retard", "spic", "wop"];
 

@@ -1,7 +1,10 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
+import { useKeyboardVisible } from "@/src/lib/hooks/use-keyboard-visible";
+import { AppText } from "../app-text";
 import { Button } from "../button";
+import { Card } from "../card";
 import { EmptyState } from "../empty-state";
 
 type Props = { text: string };
@@ -10,21 +13,34 @@ type Props = { text: string };
 export function MissingWord({ text }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isKeyboardVisible = useKeyboardVisible();
   const word = text.normalize("NFKC").trim();
   const isMeaning = containsJapanese(word);
   const params = isMeaning ? {} : { headword: word };
+  const title = t("dictionary.noResults.title");
+  const addButton = (
+    <Button
+      icon="pencil-plus-outline"
+      label={t("dictionary.noResults.addManually")}
+      onPress={() => router.navigate({ pathname: "/entry", params })}
+    />
+  );
 
-  return (
+  // Above the keyboard, the illustration would push the button out of view.
+  return isKeyboardVisible ? (
+    <Card>
+      <AppText role="heading" variant="label" isCentered>
+        {title}
+      </AppText>
+      {addButton}
+    </Card>
+  ) : (
     <EmptyState
       icon="magnify"
-      title={t("dictionary.noResults.title")}
+      title={title}
       message={t(`dictionary.noResults.${isMeaning ? "meaning" : "headword"}`)}
     >
-      <Button
-        icon="pencil-plus-outline"
-        label={t("dictionary.noResults.addManually")}
-        onPress={() => router.navigate({ pathname: "/entry", params })}
-      />
+      {addButton}
     </EmptyState>
   );
 }

@@ -31,7 +31,7 @@ export function ResultRow({ entry, searchKey }: Props) {
         </>
       }
       subtitle={sense?.text}
-      subtitleLineCount={language === "ja" ? 1 : 2}
+      subtitleLineCount={2}
       detail={level && <Badge label={String(level)} />}
       trailing={sense && <AddToWordbookButton item={convertSenseToItem(entry, sense)} />}
       onPress={() => openEntry(headword)}
