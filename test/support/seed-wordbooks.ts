@@ -1,21 +1,17 @@
-import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit";
 import type { EntryText } from "@/protocol/entries";
 import type { GrantRole, Role } from "@/protocol/roles";
-import { createStore, type AppStore } from "@/src/lib/store/create-store";
+import type { AppStore } from "@/src/lib/store/create-store";
 import { addEntries, deleteEntry, editEntry } from "@/src/lib/store/entry-thunks";
-import { loadStoredState } from "@/src/lib/store/load-stored-state";
-import { selectProfile } from "@/src/lib/store/session-slice";
 import { selectEntries } from "@/src/lib/store/wordbook-selectors";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
-import type { RequestResult } from "@/src/lib/sync/api-client";
 import { downloadWordbook } from "@/src/lib/sync/download-wordbook";
 import { addFriend } from "@/src/lib/sync/friends";
 import { setGrant } from "@/src/lib/sync/grants";
-import { signUp } from "@/src/lib/sync/sign-in";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 import { uploadWordbook } from "@/src/lib/sync/upload-wordbook";
-import { createFakeServices, type FakeServices } from "@/test/fakes/services";
+import type { FakeServices } from "@/test/fakes/services";
+import { createOtherUser, expectSuccess, signUpUser } from "./seed-accounts";
 
 export const SAMPLE_TEXTS: EntryText[] = [
   {
@@ -43,25 +39,6 @@ export async function seedWordbook(store: AppStore, name: string, texts = SAMPLE
   if (!wordbookId) throw new Error(`The wordbook name "${name}" is invalid`);
   await store.dispatch(addEntries(wordbookId, texts));
   return wordbookId;
-}
-
-async function expectSuccess(request: Promise<RequestResult<unknown>>) {
-  const { error } = await request;
-  if (error) throw new Error(`A seed request failed with "${error.code}"`);
-}
-
-async function signUpUser(store: AppStore, displayName: string) {
-  const email = `${randomUUID()}@example.test`;
-  await expectSuccess(store.dispatch(signUp({ email, password: "seed-password", displayName })));
-  const profile = selectProfile(store.getState());
-  if (!profile) throw new Error(`"${displayName}" has no profile after signing up`);
-  return { store, profile };
-}
-
-async function createOtherUser({ network, system }: FakeServices, displayName: string) {
-  const store = createStore(createFakeServices({ network, system }));
-  await store.dispatch(loadStoredState());
-  return signUpUser(store, displayName);
 }
 
 /** One member's device. Changes stay in its outbox until `sync`. */

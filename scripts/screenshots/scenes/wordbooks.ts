@@ -8,10 +8,8 @@ import {
   type SharedWordbook,
 } from "@/test/support/seed-wordbooks";
 import type { Seed } from "@/test/support/seed-storage";
-import type { ParseKeys } from "i18next";
-import type { Scene, SceneContext } from "../scene";
-
-type Step = (context: SceneContext) => Promise<unknown>;
+import type { Scene } from "../scene";
+import { createScene, fillField, pressButton, pressText, type Step } from "../scene-steps";
 
 const LONG_NAME = "Part 7 長文読解で間違えた単語とビジネス頻出の言い換え表現まとめ";
 const LONG_TEXT = {
@@ -67,32 +65,8 @@ const seedOwner = createSharedSeed("owner", addActivity);
 const seedRevoked = createSharedSeed("edit", revokeAccess);
 const seedReplaced = createSharedSeed("edit", replaceOwnEdit);
 
-function pressText(text: string | RegExp): Step {
-  return ({ page }) =>
-    page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
-}
-
-function pressButton(key: ParseKeys): Step {
-  return ({ page, t }) =>
-    page
-      .getByRole("button", { name: String(t(key)), exact: true })
-      .last()
-      .click();
-}
-
-function fillField(key: ParseKeys, text: string): Step {
-  return ({ page, t }) => page.getByLabel(String(t(key)), { exact: true }).fill(text);
-}
-
-function createScene(name: string, seed: Seed | undefined, ...steps: Step[]): Scene {
-  return {
-    name,
-    route: "/wordbooks",
-    seed,
-    async interact(context) {
-      for (const runStep of steps) await runStep(context);
-    },
-  };
+function createListScene(name: string, seed?: Seed, ...steps: Step[]): Scene {
+  return createScene(name, "/wordbooks", seed, ...steps);
 }
 
 const openWeak = pressText("Weak");
@@ -114,38 +88,43 @@ const openLockedEditor: Step = async ({ page, launchApp }) => {
 };
 
 export const scenes: Scene[] = [
-  createScene("list-empty", undefined),
-  createScene("list", async (store, services) => {
+  createListScene("list-empty"),
+  createListScene("list", async (store, services) => {
     await seedWordbook(store, LONG_NAME);
     await seedOwner(store, services);
   }),
-  createScene(
+  createListScene(
     "list-name-error",
     seedLibrary,
     pressButton("wordbooks.new"),
     fillField("wordbooks.nameDialog.label", LONG_NAME.repeat(2)),
   ),
-  createScene("list-notices", seedRevoked),
-  createScene("local", seedLibrary, openWeak),
-  createScene("local-empty", seedLibrary, pressText("Empty")),
-  createScene("local-long-text", seedLibrary, pressText(LONG_NAME)),
-  createScene("local-long-entry", seedLibrary, pressText(LONG_NAME), pressText(LONG_TEXT.headword)),
-  createScene(
+  createListScene("list-notices", seedRevoked),
+  createListScene("local", seedLibrary, openWeak),
+  createListScene("local-empty", seedLibrary, pressText("Empty")),
+  createListScene("local-long-text", seedLibrary, pressText(LONG_NAME)),
+  createListScene(
+    "local-long-entry",
+    seedLibrary,
+    pressText(LONG_NAME),
+    pressText(LONG_TEXT.headword),
+  ),
+  createListScene(
     "local-undo",
     seedLibrary,
     openWeak,
     pressText("tentative"),
     pressButton("common.delete"),
   ),
-  createScene("local-delete", seedLibrary, openWeak, openMenu, pressButton("common.delete")),
-  createScene(
+  createListScene("local-delete", seedLibrary, openWeak, openMenu, pressButton("common.delete")),
+  createListScene(
     "local-search",
     seedFullWordbook,
     openWeak,
     openSearch,
     fillField("wordbooks.detail.searchPlaceholder", "199"),
   ),
-  createScene(
+  createListScene(
     "local-no-matches",
     seedLibrary,
     openWeak,
@@ -153,14 +132,14 @@ export const scenes: Scene[] = [
     fillField("wordbooks.detail.searchPlaceholder", "budget"),
   ),
   { name: "local-missing", route: "/wordbook/missing" },
-  createScene(
+  createListScene(
     "editor",
     seedLibrary,
     openWeak,
     pressText("reimburse"),
     pressButton("wordbooks.entry.edit"),
   ),
-  createScene(
+  createListScene(
     "editor-errors",
     seedLibrary,
     openWeak,
@@ -168,13 +147,13 @@ export const scenes: Scene[] = [
     fillField("wordbooks.editor.field.example", "long ".repeat(220)),
     save,
   ),
-  createScene("editor-full", seedFullWordbook, openWeak, openEditor, ...fillEntry, save),
-  { ...createScene("editor-picker", seedOwner, ...fillEntry, save), route: "/entry" },
-  createScene("editor-read-only", createSharedSeed("read"), openWeak, openLockedEditor),
-  createScene("shared", seedOwner, openWeak),
-  { ...createScene("shared-offline", seedOwner, openWeak), isOffline: true },
-  createScene("shared-error", createSharedSeed("edit"), failRequests, openWeak),
-  createScene(
+  createListScene("editor-full", seedFullWordbook, openWeak, openEditor, ...fillEntry, save),
+  createScene("editor-picker", "/entry", seedOwner, ...fillEntry, save),
+  createListScene("editor-read-only", createSharedSeed("read"), openWeak, openLockedEditor),
+  createListScene("shared", seedOwner, openWeak),
+  { ...createListScene("shared-offline", seedOwner, openWeak), isOffline: true },
+  createListScene("shared-error", createSharedSeed("edit"), failRequests, openWeak),
+  createListScene(
     "shared-signed-out",
     async (store, services) => {
       await seedSharedWordbook(store, services, "owner");
@@ -182,11 +161,16 @@ export const scenes: Scene[] = [
     },
     openWeak,
   ),
-  createScene("shared-conflict", seedOwner, openWeak, pressButton("wordbooks.conflict.resolve")),
-  createScene("shared-entry", seedOwner, openWeak, pressText("itinerary")),
-  createScene("shared-members", seedOwner, openWeak, pressText("Y")),
-  createScene("shared-menu", seedOwner, openWeak, openMenu),
-  createScene(
+  createListScene(
+    "shared-conflict",
+    seedOwner,
+    openWeak,
+    pressButton("wordbooks.conflict.resolve"),
+  ),
+  createListScene("shared-entry", seedOwner, openWeak, pressText("itinerary")),
+  createListScene("shared-members", seedOwner, openWeak, pressText("Y")),
+  createListScene("shared-menu", seedOwner, openWeak, openMenu),
+  createListScene(
     "shared-leave-offline",
     createSharedSeed("edit"),
     openWeak,
@@ -195,11 +179,16 @@ export const scenes: Scene[] = [
     pressButton("wordbooks.removal.leave.label"),
     pressButton("wordbooks.removal.leave.label"),
   ),
-  createScene("shared-reader", createSharedSeed("read", seedConflict), openWeak),
-  createScene("shared-replaced", seedReplaced, openWeak),
-  createScene("shared-recovery", seedRevoked, pressButton("common.open")),
-  createScene("history", seedReplaced, pressButton("wordbooks.history.title")),
-  createScene("history-deleted", seedOwner, ...openDeletedWords),
-  createScene("history-deleted-empty", createSharedSeed("edit"), ...openDeletedWords),
-  createScene("history-offline", seedReplaced, goOffline, pressButton("wordbooks.history.title")),
+  createListScene("shared-reader", createSharedSeed("read", seedConflict), openWeak),
+  createListScene("shared-replaced", seedReplaced, openWeak),
+  createListScene("shared-recovery", seedRevoked, pressButton("common.open")),
+  createListScene("history", seedReplaced, pressButton("wordbooks.history.title")),
+  createListScene("history-deleted", seedOwner, ...openDeletedWords),
+  createListScene("history-deleted-empty", createSharedSeed("edit"), ...openDeletedWords),
+  createListScene(
+    "history-offline",
+    seedReplaced,
+    goOffline,
+    pressButton("wordbooks.history.title"),
+  ),
 ];

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
+import { OfflineBanner } from "@/src/lib/components/sharing/offline-banner";
 import { useAddToWordbook } from "@/src/lib/contexts/add-to-wordbook-context";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { selectIsSignedIn } from "@/src/lib/store/session-slice";
@@ -91,9 +92,7 @@ function ConnectionBanner({ wordbookId }: { wordbookId: string }) {
     const action = { label: t("wordbooks.signIn"), onPress: () => router.navigate("/sign-in") };
     return <Banner tone="neutral" message={t("wordbooks.detail.signedOut")} action={action} />;
   }
-  if (isOffline) {
-    return <Banner tone="neutral" icon="cloud-off-outline" message={t("common.offline")} />;
-  }
+  if (isOffline) return <OfflineBanner />;
   if (!error) return null;
   const action = { label: t("common.retry"), onPress: () => dispatch(syncWordbook(wordbookId)) };
   return <Banner tone="error" message={t("wordbooks.detail.syncFailed")} action={action} />;
