@@ -16,6 +16,7 @@ export default function FriendsRoute() {
       helpKey="sharing.help.friends"
       signedOut={{
         icon: "account-multiple-plus-outline",
+        title: t("sharing.friends.signedOutTitle"),
         message: t(code ? "sharing.friends.invited" : "sharing.friends.signedOut"),
       }}
     >

@@ -9,7 +9,11 @@ export default function SharedStorageRoute() {
     <CloudScreen
       title={t("sharing.storage.title")}
       helpKey="sharing.help.storage"
-      signedOut={{ icon: "cloud-outline", message: t("sharing.storage.signedOut") }}
+      signedOut={{
+        icon: "cloud-outline",
+        title: t("sharing.storage.signedOutTitle"),
+        message: t("sharing.storage.signedOut"),
+      }}
     >
       {() => <StorageOverview />}
     </CloudScreen>

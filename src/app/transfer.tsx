@@ -9,7 +9,11 @@ export default function TransferRoute() {
     <CloudScreen
       title={t("sharing.transfer.title")}
       helpKey="sharing.help.transfer"
-      signedOut={{ icon: "cellphone-arrow-down", message: t("sharing.transfer.signedOut") }}
+      signedOut={{
+        icon: "cellphone-arrow-down",
+        title: t("sharing.transfer.signedOutTitle"),
+        message: t("sharing.transfer.signedOut"),
+      }}
     >
       {() => <TransferOverview />}
     </CloudScreen>

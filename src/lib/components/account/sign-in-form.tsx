@@ -29,6 +29,7 @@ export function SignInForm() {
   const form = useRequestForm({ displayName: "", email: lastEmail ?? "", password: "" });
   const [mode, setMode] = useState<Mode>("signIn");
   const [sentLinkPurpose, setSentLinkPurpose] = useState<LinkPurpose>();
+  const [isSendingLink, setIsSendingLink] = useState(false);
   const emailRef = useRef<ComponentRef<typeof TextInput>>(null);
   const passwordRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { email, password } = form.values;
@@ -48,11 +49,13 @@ export function SignInForm() {
     );
   }
 
-  function requestLink(purpose: LinkPurpose) {
-    return form.submitRequest(
+  async function requestLink(purpose: LinkPurpose) {
+    setIsSendingLink(true);
+    await form.submitRequest(
       () => dispatch(sendMagicLink(email)),
       () => setSentLinkPurpose(purpose),
     );
+    setIsSendingLink(false);
   }
 
   if (sentLinkPurpose) {
@@ -75,7 +78,11 @@ export function SignInForm() {
       footer={
         <>
           {!!form.formError && <Banner tone="error" message={form.formError} />}
-          <Button label={title} isBusy={form.isSubmitting} onPress={submitCredentials} />
+          <Button
+            label={title}
+            isBusy={form.isSubmitting && !isSendingLink}
+            onPress={submitCredentials}
+          />
         </>
       }
     >

@@ -16,7 +16,7 @@ import { SignInButton } from "./sign-in-button";
 type Props = {
   title: string;
   helpKey: HelpKey;
-  signedOut: { icon: IconName; message: string };
+  signedOut: { icon: IconName; title?: string; message: string };
   /** Mounted only while signed in, and again for another account. */
   children: (profile: Profile) => ReactNode;
 };

@@ -1,16 +1,15 @@
 import { useRouter } from "expo-router";
 import type { TFunction } from "i18next";
-import { useState, type ComponentProps } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { WordbookSummary } from "@/protocol/wordbooks";
-import { Button } from "@/src/lib/components/button";
 import { WordbookRow } from "@/src/lib/components/wordbooks/wordbook-row";
 import { useToast } from "@/src/lib/contexts/toast-context";
 import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-message";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { downloadWordbook } from "@/src/lib/sync/download-wordbook";
 import type { Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { RowButton } from "./row-button";
 import { useUpload } from "./use-upload";
 
 function describeMembers(
@@ -19,7 +18,7 @@ function describeMembers(
 ) {
   if (role !== "owner") {
     const name = members.find((member) => member.role === "owner")?.displayName;
-    return t("sharing.storage.sharedBy", { name });
+    return t("sharing.storage.sharedBy", { name, role: t(`wordbooks.role.${role}`) });
   }
   const count = members.length - 1;
   return count > 0 ? t("sharing.storage.sharedWith", { count }) : t("sharing.storage.private");
@@ -30,24 +29,27 @@ export function DeviceWordbookRow({ wordbook }: { wordbook: Wordbook }) {
   const { t } = useTranslation();
   const router = useRouter();
   const uploadAndReport = useUpload();
-  const { id, name, cloud } = wordbook;
+  const { id, name, entryCount, cloud } = wordbook;
   const openWordbook = () => router.navigate(`/wordbook/${id}`);
 
   return (
     <WordbookRow
-      wordbook={wordbook}
+      // Omitting `cloud` drops the badges, which the description would repeat.
+      wordbook={{ id, name, entryCount }}
       description={cloud && describeMembers(t, cloud)}
       onPress={openWordbook}
       trailing={
         cloud ? (
           <RowButton
-            variant="plain"
+            isPlain
+            icon="chevron-right"
             label={t("common.open")}
             accessibilityLabel={t("sharing.storage.openWordbook", { name })}
             onPress={openWordbook}
           />
         ) : (
           <RowButton
+            icon="cloud-upload-outline"
             label={t("sharing.storage.upload")}
             accessibilityLabel={t("sharing.storage.uploadWordbook", { name })}
             onPress={() => uploadAndReport(wordbook)}
@@ -83,6 +85,7 @@ export function RemoteWordbookRow({ summary }: { summary: WordbookSummary }) {
       onPress={downloadAndReport}
       trailing={
         <RowButton
+          icon="cloud-download-outline"
           label={t("sharing.storage.download")}
           accessibilityLabel={t("sharing.storage.downloadWordbook", { name })}
           isBusy={isDownloading}
@@ -92,11 +95,3 @@ export function RemoteWordbookRow({ summary }: { summary: WordbookSummary }) {
     />
   );
 }
-
-function RowButton(props: ComponentProps<typeof Button>) {
-  return <Button isCompact variant="tonal" style={styles.button} {...props} />;
-}
-
-const styles = StyleSheet.create({
-  button: { marginHorizontal: 6, paddingHorizontal: 12 },
-});

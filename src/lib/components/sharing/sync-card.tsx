@@ -54,7 +54,7 @@ export function SyncCard({ hasListError }: Props) {
           status={status}
           label={
             syncedAt
-              ? t("wordbooks.detail.lastSync", { time: formatDateTime(syncedAt) })
+              ? t("sharing.storage.lastSync", { time: formatDateTime(syncedAt) })
               : t("sharing.storage.neverSynced")
           }
         />
@@ -66,5 +66,5 @@ export function SyncCard({ hasListError }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   fill: { flex: 1 },
   totals: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  total: { flexGrow: 1, alignItems: "center" },
+  total: { flexGrow: 1, minWidth: "30%", alignItems: "center" },
 });
