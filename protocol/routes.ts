@@ -121,7 +121,7 @@ export const ROUTES = {
   listWordbooks: {
     method: "GET",
     path: "/wordbooks",
-    response: z.object({ wordbooks: z.array(wordbookSummarySchema) }),
+    response: z.object({ wordbooks: z.array(wordbookSummarySchema), serverTime: z.string() }),
   },
   getChanges: {
     method: "GET",

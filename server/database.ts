@@ -75,3 +75,11 @@ export function readSnapshot<Result>(
 export function getDatabaseTime(offsetMs = 0) {
   return sql<Date>`now() + ${offsetMs} * interval '1 millisecond'`;
 }
+
+/** The database's time in ISO 8601 format. */
+export async function readServerTime(database: Database) {
+  const { time } = await database
+    .selectNoFrom(sql<Date>`now()`.as("time"))
+    .executeTakeFirstOrThrow();
+  return time.toISOString();
+}

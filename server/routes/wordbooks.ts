@@ -1,7 +1,7 @@
 import { ProtocolError } from "@/protocol/errors";
 import { getGrantActions } from "@/protocol/wordbooks";
 
-import { readSnapshot } from "../database";
+import { readServerTime, readSnapshot } from "../database";
 import { listDeletedEntries } from "../repositories/entries";
 import { listFriends } from "../repositories/friends";
 import { saveGrants } from "../repositories/grants";
@@ -14,7 +14,8 @@ import type { Handlers } from "./handlers";
 
 export const wordbookHandlers = {
   async listWordbooks(_, { database, session }) {
-    return { wordbooks: await listWordbookSummaries(database, session.userId) };
+    const wordbooks = await listWordbookSummaries(database, session.userId);
+    return { wordbooks, serverTime: await readServerTime(database) };
   },
 
   deleteWordbook: ({ params: { id } }, { database, session: { userId } }) =>

@@ -47,6 +47,14 @@ describeContract((backend) => {
       });
     });
 
+    test("lists wordbooks with a serverTime that is not before the last response's", async () => {
+      const previousTime = Date.parse((await wordbook.getChanges()).serverTime);
+
+      const { serverTime } = await owner.call("listWordbooks");
+
+      expect(Date.parse(serverTime)).toBeGreaterThanOrEqual(previousTime);
+    });
+
     test("keeps the version when a request has no mutations", async () => {
       expect(await wordbook.sync(owner, [], { since: 1 })).toMatchObject({
         version: 1,

@@ -96,7 +96,10 @@ function getChanges(
 }
 
 export const wordbookHandlers = {
-  listWordbooks: (_, context) => ({ wordbooks: listWordbooks(context) }),
+  listWordbooks: (_, context) => ({
+    wordbooks: listWordbooks(context),
+    serverTime: new Date(context.now).toISOString(),
+  }),
 
   getChanges({ params, query }, context) {
     const access = authorize(context, params.id, ["read"]);
