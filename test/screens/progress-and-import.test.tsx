@@ -149,13 +149,13 @@ describe("Import and export", () => {
     await pasteList("tax,税\nfare,運賃");
 
     expect(await screen.findByText(/^This would make 2,001 words.* up to 2,000/)).toBeVisible();
-    expect(screen.getByRole("button", { name: "Import 2 words" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "Too many words" })).toBeDisabled();
   });
 
   test("keeps the pasted text when the user goes back to change it", async () => {
     await renderApp({ route: "/import" });
     await pasteList("tax,税");
-    await pressButton("Change");
+    await pressButton("Change the list");
 
     expect(screen.getByLabelText("Or paste your list")).toHaveDisplayValue("tax,税");
   });

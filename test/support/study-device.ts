@@ -57,8 +57,14 @@ export async function createStudyDevice({
     flushWrites,
     takeTest: (source: QuizSource, isMissed?: IsMissed) => takeTest(store, source, isMissed),
     async switchAccount(userId: string | undefined) {
-      const profile = { userId: userId ?? "", displayName: "", shareCode: "" };
-      dispatch(sessionLoaded(userId ? { profile } : {}));
+      const details = {
+        displayName: "",
+        shareCode: "",
+        email: "",
+        hasPassword: true,
+        isEmailConfirmed: true,
+      };
+      dispatch(sessionLoaded({ profile: userId ? { userId, ...details } : undefined }));
       await dispatch(loadProgress());
     },
     async restartApp() {

@@ -5,6 +5,7 @@ import { MAX_ENTRY_COUNT, MAX_WORDBOOK_NAME_LENGTH } from "@/protocol/limits";
 import { AppText } from "@/src/lib/components/app-text";
 import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
+import { IconButton } from "@/src/lib/components/icon-button";
 import { IconTile } from "@/src/lib/components/icon-tile";
 import { ListCard } from "@/src/lib/components/list-cell";
 import { ListRow } from "@/src/lib/components/list-row";
@@ -79,30 +80,21 @@ export function ImportPreviewStep({
     if (wordbookId) await importInto(wordbookId, name);
   }
 
+  function getSubmitLabel(): string {
+    if (plan.excessCount > 0) return t("importExport.tooManyWords");
+    if (additionCount === 0) return t("importExport.nothingToImport");
+    return t("importExport.submit", { count: additionCount });
+  }
+
   const footer = (
     <>
-      {!isMapped && <Banner tone="warning" message={t("importExport.columns.missing")} />}
-      {plan.excessCount > 0 && (
-        <Banner
-          tone="error"
-          message={t("importExport.preview.overLimit", {
-            limit: MAX_ENTRY_COUNT,
-            totalCount: entries.length + additionCount,
-            excessCount: plan.excessCount,
-          })}
-        />
-      )}
       {isMapped && errors.length > 0 && (
         <AppText variant="caption" color="error" isCentered>
           {t("importExport.preview.refusedNotice", { count: errors.length })}
         </AppText>
       )}
       <Button
-        label={
-          additionCount > 0
-            ? t("importExport.submit", { count: additionCount })
-            : t("importExport.nothingToImport")
-        }
+        label={getSubmitLabel()}
         isDisabled={additionCount === 0 || plan.excessCount > 0 || !isDestinationReady}
         onPress={() => (wordbook ? importInto(wordbook.id, wordbook.name) : setIsNaming(true))}
       />
@@ -117,6 +109,16 @@ export function ImportPreviewStep({
       footer={footer}
     >
       <PreviewList plan={plan} errors={errors}>
+        {plan.excessCount > 0 && (
+          <Banner
+            tone="error"
+            message={t("importExport.preview.overLimit", {
+              limit: MAX_ENTRY_COUNT,
+              totalCount: entries.length + additionCount,
+              excessCount: plan.excessCount,
+            })}
+          />
+        )}
         <SourceCard source={{ ...source, table }} onChange={onChangeSource} />
         <DestinationSection wordbook={wordbook} onChange={setChosenId} />
         {!!chosenId && !canEdit && (
@@ -130,6 +132,7 @@ export function ImportPreviewStep({
           />
         )}
         <ColumnSection table={table} isHeaderOptional={!source.table.header} onChange={setTable} />
+        {!isMapped && <Banner tone="warning" message={t("importExport.columns.missing")} />}
       </PreviewList>
       {isNaming && (
         <WordbookNameDialog
@@ -159,9 +162,9 @@ function SourceCard({ source, onChange }: { source: ImportSource; onChange: () =
         }
         subtitleLineCount={2}
         trailing={
-          <Button
-            isCompact
-            variant="plain"
+          <IconButton
+            icon="pencil-outline"
+            color="primary"
             label={t("importExport.source.change")}
             onPress={onChange}
           />

@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "baseline",
     justifyContent: "space-between",
+    columnGap: 12,
   },
 });

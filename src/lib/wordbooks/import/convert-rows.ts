@@ -42,10 +42,18 @@ function convertRow(
     : { row, text, reason: "invalid_character", field };
 }
 
+/** A row of a template that has only its number, or other text in columns that are left out. */
+function isUnusedRow({ cells, hasInvalidQuotes }: TableRow, mapping: ColumnMapping): boolean {
+  const hasMappedText = mapping.some((field, index) => field && cells[index]);
+  return !hasMappedText && !hasInvalidQuotes && cells.length > 1;
+}
+
 /** Converts each row to an entry, or to the reason why it is refused. */
 export function convertRows({ header, rows, mapping }: WordTable) {
   const columnLimit = header?.cells.length ?? Infinity;
-  const results = rows.map((row) => convertRow(row, mapping, columnLimit));
+  const results = rows
+    .filter((row) => !isUnusedRow(row, mapping))
+    .map((row) => convertRow(row, mapping, columnLimit));
   return {
     rowEntries: results.filter((result) => "entry" in result),
     errors: results.filter((result) => "reason" in result),

@@ -94,6 +94,21 @@ test("keeps Quizlet's quotation marks as text", () => {
   ]);
 });
 
+test("leaves out the numbers and bullets of a typed list", () => {
+  expect(parsePairs("1. fee 料金\n- tax 税\n・fare：運賃")).toEqual([
+    ["fee", "料金"],
+    ["tax", "税"],
+    ["fare", "運賃"],
+  ]);
+});
+
+test("ignores a template's rows that hold only a number", () => {
+  expect(parseText("No.,単語,意味\n1,fee,料金\n2,,\n3,,")).toEqual({
+    entries: [{ source: "manual", headword: "fee", meaning: "料金" }],
+    errors: [],
+  });
+});
+
 test("reads a pasted Markdown table", () => {
   expect(parseText("```md\n| Word | 意味 |\n|---|:---:|\n| fee | 料金 |\n```")).toEqual({
     entries: [{ source: "manual", headword: "fee", meaning: "料金" }],

@@ -13,6 +13,7 @@ export type TableRow = {
 
 const DELIMITERS = ["\t", ",", ";", "|"];
 const SAMPLE_ROW_COUNT = 100;
+const LIST_MARKER_PATTERN = /^(?:\d+[.)．]\s+|[-*•]\s+|・)/;
 /** What people type between a word and its meaning: "a - b", "a：b" or "a 意味". */
 const TYPED_SEPARATOR_PATTERN =
   /\s[-–—=]\s|[:：＝，、]|\s(?=[~～〜（【①\u3040-\u30FF\u3400-\u9FFF])/;
@@ -42,7 +43,7 @@ function parseTyped(text: string): TableRow[] {
   return text
     .split("\n")
     .map((line, index) => {
-      const content = line.trim();
+      const content = line.trim().replace(LIST_MARKER_PATTERN, "");
       const match = TYPED_SEPARATOR_PATTERN.exec(content);
       const cells = match
         ? [content.slice(0, match.index), content.slice(match.index + match[0].length)]
