@@ -81,14 +81,16 @@ describe("magic link", () => {
     expect(await screen.findByText("Your share code")).toBeOnTheScreen();
   });
 
-  test("offers a new link for an expired one", async () => {
+  test("replaces an expired link with a new one", async () => {
     const { server, services, openLatestLink } = await createAccount({ isSignedIn: true });
     services.system.advanceTime(16 * 60_000);
     await openLatestLink();
     await pressButton("Send a new link");
+    await pressButton("Paste a link");
+    await fillField("Link from the email", server.mails[1]?.link ?? "");
+    await pressButton("Continue");
 
-    await screen.findByText("Check your email");
-    expect(server.mails.map(({ to }) => to)).toEqual([EMAIL, EMAIL]);
+    expect(await screen.findByText("You are signed in")).toBeOnTheScreen();
   });
 
   test("keeps the current account when a switch is declined", async () => {

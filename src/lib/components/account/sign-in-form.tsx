@@ -26,12 +26,17 @@ export function SignInForm() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const lastEmail = useAppSelector(selectAccountEmail);
-  const form = useRequestForm({ displayName: "", email: lastEmail ?? "", password: "" });
+  const displayNameRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const emailRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const passwordRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const fieldRefs = { displayName: displayNameRef, email: emailRef, password: passwordRef };
+  // On a small screen the invalid field can be out of view until it has the focus.
+  const form = useRequestForm({ displayName: "", email: lastEmail ?? "", password: "" }, (field) =>
+    fieldRefs[field].current?.focus(),
+  );
   const [mode, setMode] = useState<Mode>("signIn");
   const [sentLinkPurpose, setSentLinkPurpose] = useState<LinkPurpose>();
   const [isSendingLink, setIsSendingLink] = useState(false);
-  const emailRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const passwordRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { email, password } = form.values;
   const isSignUp = mode === "signUp";
   const title = t(isSignUp ? "account.signIn.signUp" : "account.signIn.title");
@@ -102,6 +107,7 @@ export function SignInForm() {
       />
       {isSignUp && (
         <DisplayNameField
+          ref={displayNameRef}
           enterKeyHint="next"
           onSubmitEditing={() => emailRef.current?.focus()}
           {...form.getFieldProps("displayName")}

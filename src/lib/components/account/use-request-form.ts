@@ -12,6 +12,7 @@ export type FormStatus = { formError?: string; isSubmitting: boolean };
  */
 export function useRequestForm<Field extends FormField = never>(
   initialValues: Record<Field, string>,
+  onInvalidField?: (field: NoInfer<Field>) => void,
 ) {
   const { t } = useTranslation();
   const getErrorMessage = useRequestErrorMessage();
@@ -32,7 +33,9 @@ export function useRequestForm<Field extends FormField = never>(
     const errorField = error && findErrorField(error.code, fields);
     if (errorField) messages[errorField] = getErrorMessage(error);
     setFieldErrors(messages);
-    setFormError(error && Object.keys(messages).length === 0 ? getErrorMessage(error) : undefined);
+    const invalidField = fields.find((field) => messages[field]);
+    setFormError(error && !invalidField ? getErrorMessage(error) : undefined);
+    if (invalidField) onInvalidField?.(invalidField);
   }
 
   async function submitRequest<Data>(

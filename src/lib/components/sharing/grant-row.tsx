@@ -53,6 +53,7 @@ export function GrantRow({ wordbook, friend: { userId, displayName: name } }: Pr
         }
       />
       <View style={styles.controls}>
+        {!!formError && <Banner tone="error" message={formError} />}
         <SegmentedControl
           label={t("sharing.access.roleOf", { name })}
           options={GRANT_ROLES.map((value) => ({
@@ -63,7 +64,6 @@ export function GrantRow({ wordbook, friend: { userId, displayName: name } }: Pr
           isDisabled={isSubmitting}
           onChange={changeRole}
         />
-        {!!formError && <Banner tone="error" message={formError} />}
       </View>
     </>
   );

@@ -88,7 +88,11 @@ export function StorageOverview() {
       )}
       {!query.currentData && cloudRows.length === 0 && <QueryPlaceholder query={query} />}
       {query.currentData && isEmpty && (
-        <EmptyState title={t("sharing.storage.emptyTitle")} message={t("sharing.storage.empty")}>
+        <EmptyState
+          icon="cloud-outline"
+          title={t("sharing.storage.emptyTitle")}
+          message={t("sharing.storage.empty")}
+        >
           <Button
             label={t("wordbooks.detail.goToList")}
             onPress={() => router.dismissTo("/wordbooks")}

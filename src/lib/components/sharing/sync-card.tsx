@@ -59,12 +59,20 @@ export function SyncCard({ hasListError }: Props) {
           }
         />
       </View>
-      <Button isCompact icon="sync" label={t("wordbooks.menu.syncNow")} onPress={syncNow} />
+      <Button
+        isCompact
+        icon="sync"
+        label={t("wordbooks.menu.syncNow")}
+        onPress={syncNow}
+        style={styles.button}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // The button grows noticeably only when it wraps onto a line of its own.
+  text: { flexGrow: 100, flexShrink: 1, flexBasis: 150 },
+  button: { flexGrow: 1 },
 });
