@@ -23,6 +23,8 @@ function getAllowedRoles(route: RouteName, body: unknown, userId: string | undef
 export class RequestMonitor {
   /** The requests that have succeeded in the database's current history. */
   private handledRequests = new Set<SentRequest>();
+  /** The responses created since the last restore. An older one says nothing about it. */
+  private currentResponses = new WeakSet<Response>();
   private backup?: { tables: Tables; handledRequests: Set<SentRequest> };
 
   constructor(private readonly world: World) {}
@@ -52,6 +54,7 @@ export class RequestMonitor {
     const previousVersions = getVersions();
 
     const response = server.handleRequest(request.url, request.init);
+    this.currentResponses.add(response);
     this.world.countEvent(`${route} ${response.status}`);
     if (!wordbook) {
       if (response.ok) this.handledRequests.add(request);
@@ -76,6 +79,7 @@ export class RequestMonitor {
   observeResponse(request: SentRequest, response: Response) {
     const { route, cloudId } = this.parseRequest(request);
     if (route !== "syncWordbook" && route !== "getChanges") return;
+    if (!this.currentResponses.has(response)) return;
     const { wordbooks, storage, session } = request.process.store.getState();
     const wordbook = Object.values(wordbooks.byId).find(
       ({ cloud, accountId }) => cloud?.cloudId === cloudId && accountId === session.profile?.userId,
@@ -108,6 +112,7 @@ export class RequestMonitor {
       ledger.updateRecords(dropped, { isDropped: true, isHeldByOwner: false });
     }
     server.restoreSnapshot(this.backup.tables);
+    this.currentResponses = new WeakSet();
     this.handledRequests = new Set(this.backup.handledRequests);
   }
 

@@ -12,7 +12,11 @@ import { downloadWordbook } from "@/src/lib/sync/download-wordbook";
 import { removeFriend } from "@/src/lib/sync/friends";
 import { setGrant } from "@/src/lib/sync/grants";
 import { saveDraftToRecovery } from "@/src/lib/sync/recovery";
-import { deleteWordbook, deleteWordbookForEveryone } from "@/src/lib/sync/remove-wordbook";
+import {
+  deleteWordbook,
+  deleteWordbookForEveryone,
+  removeCloudCopy,
+} from "@/src/lib/sync/remove-wordbook";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 import { uploadWordbook } from "@/src/lib/sync/upload-wordbook";
 import { createSharedWordbook, createText, restartDevice, syncDevices } from "./test-device";
@@ -202,6 +206,17 @@ test("makes an owner's wordbook local, with its outbox applied, when the server 
   expect(owner.getStatus(id)).toBe("local");
   expect(await owner.getMeaningsByName("Weak")).toEqual(["unsent", "仮の", "請求書"]);
   expect(owner.getNotices()).toMatchObject([{ type: "became_local" }]);
+});
+
+test("does not remove from this phone a wordbook that has become the only copy", async () => {
+  const { owner, id } = await createSharedWordbook();
+  await owner.dispatch(callApi("deleteWordbook", { params: { id } }));
+  await syncDevices(owner);
+
+  const { error } = await owner.dispatch(removeCloudCopy(id));
+
+  expect(error?.code).toBe("forbidden");
+  expect(owner.getNames()).toEqual(["Weak"]);
 });
 
 test("uploads a wordbook again after the server deleted it", async () => {

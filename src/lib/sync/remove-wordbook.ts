@@ -14,13 +14,15 @@ import { sendGrant } from "./grants";
  * wordbook that someone shared. Unsent text goes to a recovery wordbook.
  */
 export function deleteWordbook(wordbookId: string): AppThunk<Promise<RequestResult>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { wordbookLock }) => {
     const wordbook = selectWordbook(getState(), wordbookId);
     if (!wordbook) return createFailure("forbidden");
-    if (wordbook.cloud && isWordbookActionAllowed(wordbook, "leave")) {
-      return dispatch(leaveWordbook(wordbook.cloud.cloudId));
+    if (!wordbook.cloud) {
+      await wordbookLock(() => dispatch(eraseWordbook(wordbookId)));
+      return SUCCESS;
     }
-    return dispatch(removeFromDevice(wordbookId));
+    const isMember = isWordbookActionAllowed(wordbook, "leave");
+    return dispatch(isMember ? leaveWordbook(wordbook.cloud.cloudId) : removeCloudCopy(wordbookId));
   };
 }
 
@@ -34,7 +36,7 @@ export function leaveWordbook(cloudId: string): AppThunk<Promise<RequestResult>>
     const { error } = await dispatch(sendGrant(cloudId, { userId, role: "none" }));
     // "forbidden" means that the user is no member any more.
     if (error && error.code !== "forbidden") return { error };
-    return wordbook ? dispatch(removeFromDevice(wordbook.id)) : SUCCESS;
+    return wordbook ? dispatch(removeCloudCopy(wordbook.id)) : SUCCESS;
   };
 }
 
@@ -55,12 +57,18 @@ export function deleteWordbookForEveryone(cloudId: string): AppThunk<Promise<Req
   };
 }
 
-function removeFromDevice(wordbookId: string): AppThunk<Promise<RequestResult>> {
+/**
+ * Removes this device's copy of a cloud wordbook. It refuses one that a sync has made local in the
+ * meantime, because that is the only copy.
+ */
+export function removeCloudCopy(wordbookId: string): AppThunk<Promise<RequestResult>> {
   return (dispatch, getState) =>
     dispatch(
       runWordbookTransaction(wordbookId, async (loaded) => {
-        const wordbook = getState().wordbooks.byId[wordbookId];
-        if (!loaded && wordbook?.pendingCount) return createFailure("storage_failed");
+        const wordbook = selectWordbook(getState(), wordbookId);
+        if (!wordbook) return SUCCESS;
+        if (!wordbook.cloud) return createFailure("forbidden");
+        if (!loaded && wordbook.pendingCount > 0) return createFailure("storage_failed");
         await dispatch(loaded ? discardWordbook(loaded, "removed") : eraseWordbook(wordbookId));
         return wordbookId in getState().wordbooks.byId ? createFailure("storage_failed") : SUCCESS;
       }),

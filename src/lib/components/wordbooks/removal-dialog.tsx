@@ -8,7 +8,11 @@ import { useToast } from "@/src/lib/contexts/toast-context";
 import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-message";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import type { RequestError } from "@/src/lib/sync/api-client";
-import { deleteWordbook, deleteWordbookForEveryone } from "@/src/lib/sync/remove-wordbook";
+import {
+  deleteWordbook,
+  deleteWordbookForEveryone,
+  removeCloudCopy,
+} from "@/src/lib/sync/remove-wordbook";
 import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 
 export type RemovalType = "delete" | "remove" | "deleteForEveryone" | "leave";
@@ -34,12 +38,13 @@ export function RemovalDialog({ wordbook, type, onRemoved, onClose }: Props) {
   const [error, setError] = useState<RequestError>();
   const { id, name, cloud, pendingCount } = wordbook;
 
+  function getRemovalThunk() {
+    if (type === "deleteForEveryone" && cloud) return deleteWordbookForEveryone(cloud.cloudId);
+    return type === "remove" ? removeCloudCopy(id) : deleteWordbook(id);
+  }
+
   async function removeWordbook() {
-    const result = await dispatch(
-      type === "deleteForEveryone" && cloud
-        ? deleteWordbookForEveryone(cloud.cloudId)
-        : deleteWordbook(id),
-    );
+    const result = await dispatch(getRemovalThunk());
     if (result.error) return setError(result.error);
     onClose();
     showToast(t(`wordbooks.removal.${type}.done`, { name }));
