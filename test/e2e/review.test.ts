@@ -18,7 +18,7 @@ test("a missed word is in the next day's review, and a word answered correctly i
   const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
 
   await pressButton("Start");
-  await pressButton("I don't know");
+  await pressButton("I don’t know");
   await pressButton("Next");
   await pressButton(knownWord.headword);
   await pressButton("Next");

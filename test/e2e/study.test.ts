@@ -29,7 +29,7 @@ test("acceptance 2: group 1 of level 500 shows 20 words whose audio plays", asyn
     await getButton(page, "Next word").click();
   }
 
-  await page.getByText("That was all 20 words").waitFor();
+  await page.getByText("You’ve seen all 20 words").waitFor();
   expect(await getOutputs()).toHaveLength(20);
 });
 
@@ -75,7 +75,7 @@ test("a double tap on Next does not answer the following question", async () => 
   await getButton(page, "Next").dblclick();
 
   await page.getByText("2 / 20").waitFor();
-  expect(await getButton(page, "I don't know").count()).toBe(1);
+  expect(await getButton(page, "I don’t know").count()).toBe(1);
 });
 
 test('acceptance 7: " Budget " is a correct answer for budget', async () => {
@@ -112,7 +112,7 @@ test("acceptance 8: three missed words are added to the chosen wordbook", async 
   const missedWords = words.slice(0, 3);
   await getButton(page, "Start").click();
   for (const word of words) {
-    await getButton(page, missedWords.includes(word) ? "I don't know" : word.meaningJa).click();
+    await getButton(page, missedWords.includes(word) ? "I don’t know" : word.meaningJa).click();
     await advanceTest(page);
   }
 

@@ -119,7 +119,7 @@ describe("Import and export", () => {
   test("names the row and the reason of a refusal", async () => {
     await renderApp({ route: "/import" });
     await pasteList("tax,税\nfare,運賃\nbudget,");
-    await userEvent.press(screen.getByRole("radio", { name: "Refused 1" }));
+    await userEvent.press(screen.getByRole("radio", { name: "Errors 1" }));
 
     expect(await screen.findByText("Meaning is empty")).toBeVisible();
     expect(screen.getByText("Row 3")).toBeVisible();
