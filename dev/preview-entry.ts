@@ -1,5 +1,6 @@
 // Fast Refresh in a browser requires this import to come first.
 import "@expo/metro-runtime";
+import "./stand-ins/font-scale";
 import "./stand-ins/text-input-state";
 import { noop } from "es-toolkit";
 import { createNetworkService } from "@/src/lib/device/network";

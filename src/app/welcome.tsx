@@ -10,6 +10,8 @@ import { ProgressRing } from "@/src/lib/components/progress-ring";
 import { Screen } from "@/src/lib/components/screen";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { getLevelWords, LEVELS, type Level } from "@/src/lib/content/words";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
+import { useIsShortWindow } from "@/src/lib/hooks/use-is-short-window";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { updateSettings } from "@/src/lib/store/settings-slice";
 import { LARGE_RADIUS } from "@/src/lib/theme/metrics";
@@ -19,6 +21,8 @@ export default function WelcomeRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useIsShortWindow();
 
   function startLevel(targetLevel: Level) {
     dispatch(updateSettings({ targetLevel, hasChosenTarget: true }));
@@ -29,7 +33,7 @@ export default function WelcomeRoute() {
   return (
     <Screen title={t("common.appName")} helpKey="home.help.welcome" navigation="none">
       <Card background="brand" style={styles.hero}>
-        <CardRingIllustration width={140} />
+        {!hasLargeText && <CardRingIllustration width={isShortWindow ? 88 : 140} />}
         <View style={styles.heroText}>
           <AppText role="heading" variant="title" color="onBrand" isCentered>
             {t("home.welcome.question")}

@@ -4,7 +4,7 @@ export const scenes: Scene[] = [
   { name: "settings", route: "/settings" },
   { name: "about", route: "/about" },
   {
-    name: "about-licence",
+    name: "about-license",
     route: "/about",
     interact: ({ page }) => page.getByRole("button", { name: "WordNet" }).click(),
   },

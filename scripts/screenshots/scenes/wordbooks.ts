@@ -131,6 +131,12 @@ export const scenes: Scene[] = [
     openSearch,
     fillField("wordbooks.detail.searchPlaceholder", "budget"),
   ),
+  createListScene(
+    "local-test-blocked",
+    (store) => seedWordbook(store, "Weak", createNumberedTexts(2)),
+    openWeak,
+    pressButton("common.test"),
+  ),
   { name: "local-missing", route: "/wordbook/missing" },
   createListScene(
     "editor",

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from "@/src/lib/theme/metrics";
 import type { ColorName } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
@@ -20,6 +21,9 @@ const VARIANT_COLORS = {
 } satisfies Record<string, ButtonColors>;
 
 const DISABLED_COLORS: ButtonColors = { foreground: "textSecondary", background: "track" };
+
+/** Buttons are docked in footers, where a taller label would crowd out the content. */
+const MAX_LABEL_SCALE = 1.5;
 
 type Props = {
   label: string;
@@ -47,10 +51,12 @@ export function Button({
   style,
 }: Props) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const [isWaiting, setIsWaiting] = useState(false);
   // A second tap can arrive before `isWaiting` has rendered.
   const isWaitingRef = useRef(false);
   const hasSpinner = isWaiting || isBusy;
+  const isIconShown = !hasSpinner && (!hasLargeText || label === "");
   const { foreground, background }: ButtonColors = isDisabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -83,11 +89,12 @@ export function Button({
       ]}
     >
       {hasSpinner && <ActivityIndicator color={palette[foreground]} />}
-      {!hasSpinner && icon && <Icon name={icon} size={20} color={foreground} />}
+      {isIconShown && icon && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant={isCompact ? "detail" : "label"}
         weight="semibold"
         color={foreground}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         isCentered
         style={styles.label}
       >

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
+import { useIsShortWindow } from "@/src/lib/hooks/use-is-short-window";
 import { TONE_COLORS, type Tone } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
 import { CardRingIllustration } from "./card-ring-illustration";
@@ -18,17 +20,20 @@ type Props = PropsWithChildren<{
 export function EmptyState({ message, title, icon, tone = "primary", children }: Props) {
   const palette = usePalette();
   const { foreground, background } = TONE_COLORS[tone];
-  const size = icon ? 112 : 200;
+  const isShortWindow = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
+  const isCompact = hasLargeText || isShortWindow;
+  const size = (icon ? 112 : 200) * (isCompact ? 0.6 : 1);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.fullWidth]}>
       <View
         style={[styles.circle, { width: size, height: size, backgroundColor: palette[background] }]}
       >
         {icon ? (
-          <Icon name={icon} size={52} color={foreground} />
+          <Icon name={icon} size={size * 0.46} color={foreground} />
         ) : (
-          <CardRingIllustration width={156} />
+          <CardRingIllustration width={size * 0.78} />
         )}
       </View>
       <View style={styles.text}>
@@ -52,6 +57,7 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 16 },
+  fullWidth: { paddingHorizontal: 4, paddingVertical: 8 },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: 100 },
   text: { maxWidth: 320, gap: 6 },
   actions: { minWidth: 200, maxWidth: "100%", gap: 8 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import type { ColorName } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
@@ -12,7 +13,7 @@ type Props = {
   /** Truncates the subtitle after this many lines, and the title after two. */
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Non-interactive content at the end of the pressable area, such as a badge. */
+  /** Non-interactive content, such as a badge: after the text, or below it with large text. */
   detail?: ReactNode;
   /** Controls beside the pressable area, where screen readers can reach them. */
   trailing?: ReactNode;
@@ -35,6 +36,7 @@ export function ListRow({
   onPress,
   onLongPress,
 }: Props) {
+  const hasLargeText = useHasLargeText();
   const contentStyle = [styles.content, !!trailing && styles.contentBeforeTrailing];
   const content = (
     <>
@@ -48,8 +50,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && !!detail && <View style={styles.stackedDetail}>{detail}</View>}
       </View>
-      {detail}
+      {!hasLargeText && detail}
       {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
     </>
   );
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
   },
   contentBeforeTrailing: { paddingRight: 4 },
   text: { flex: 1 },
+  stackedDetail: { alignItems: "flex-start", paddingTop: 4 },
   trailing: { flexDirection: "row", alignItems: "center", paddingRight: 8 },
 });

@@ -24,6 +24,7 @@ export function SearchField(inputProps: Props) {
         autoCapitalize="none"
         enterKeyHint="search"
         spellCheck={false}
+        maxFontSizeMultiplier={1.5}
         {...inputProps}
       />
       {inputProps.value !== "" && (

@@ -53,6 +53,7 @@ export async function openDevice(browser: Browser, previewUrl: string, options: 
   context.setDefaultNavigationTimeout(LAUNCH_TIMEOUT);
   // Keeps Fast Refresh and Metro's reload messages away from the page.
   await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  await context.addInitScript(`window.previewFontScale = ${options.fontScale ?? 1}`);
   const page = await context.newPage();
 
   const consoleProblems: string[] = [];

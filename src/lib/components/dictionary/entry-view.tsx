@@ -56,7 +56,11 @@ export function EntryView({ entry }: Props) {
         <HeadwordText headword={entry.headword} />
         <View style={styles.pronunciation}>
           {!!entry.ipa && (
-            <AppText color="textSecondary" style={styles.ipa}>{`/${entry.ipa}/`}</AppText>
+            <AppText
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={styles.ipa}
+            >{`/${entry.ipa}/`}</AppText>
           )}
           {item && <SpeakButton item={item} variant="tonal" />}
         </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { DictionaryEntry, Sense } from "@/src/lib/content/dictionary/dictionary-entry";
 import { convertSenseToItem } from "@/src/lib/content/dictionary/entry-senses";
 import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { AppText } from "../app-text";
 import { Card } from "../card";
 import { ExampleText } from "../example-text";
@@ -12,6 +13,8 @@ import { Touchable } from "../touchable";
 type Props = { entry: DictionaryEntry; sense: Sense; isSelected: boolean; onSelect: () => void };
 
 export function SenseRow({ entry, sense, isSelected, onSelect }: Props) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View>
       <Touchable
@@ -31,7 +34,7 @@ export function SenseRow({ entry, sense, isSelected, onSelect }: Props) {
         </AppText>
       </Touchable>
       {!!sense.example && (
-        <Card background="background" style={styles.example}>
+        <Card background="background" style={[styles.example, hasLargeText && styles.wideExample]}>
           <View style={styles.exampleText}>
             <ExampleText variant="detail" example={sense.example} headword={entry.headword} />
             {!!sense.exampleTranslation && (
@@ -60,5 +63,6 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingLeft: 12,
   },
+  wideExample: { marginLeft: 12 },
   exampleText: { flex: 1, gap: 2, paddingVertical: 8 },
 });

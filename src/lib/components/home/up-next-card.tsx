@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useNextGroup } from "@/src/lib/hooks/use-next-group";
 import { useToday } from "@/src/lib/progress/use-today";
 import { useAppSelector } from "@/src/lib/store/hooks";
@@ -17,6 +18,7 @@ export function UpNextCard() {
   const { t } = useTranslation();
   const router = useRouter();
   const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const group = useNextGroup();
   const streak = useAppSelector((state) => selectStreak(state, today));
@@ -41,7 +43,7 @@ export function UpNextCard() {
             {details.join(" · ")}
           </AppText>
         </View>
-        <CardRingIllustration width={width * 0.26} />
+        {!hasLargeText && <CardRingIllustration width={width * 0.26} />}
       </View>
       <View style={styles.buttons}>
         <Button

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import type { WordGroup } from "@/src/lib/content/words";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectLastScore } from "@/src/lib/store/progress-selectors";
 import { Button } from "../button";
@@ -16,20 +17,19 @@ type Props = { group: WordGroup; isUpNext: boolean };
 export function GroupRow({ group, isUpNext }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const percent = useAppSelector((state) => selectLastScore(state, "level", group.id));
   const title = t("common.groupTitle", { level: group.level, groupNo: group.groupNo });
   const score = percent === undefined ? t("quiz.notTested") : t("quiz.lastScore", { percent });
+  const headwords = group.words.slice(0, PREVIEW_WORD_COUNT).map((word) => word.headword);
 
   return (
     <ListRow
       title={title}
-      subtitle={group.words
-        .slice(0, PREVIEW_WORD_COUNT)
-        .map((word) => word.headword)
-        .join(", ")}
-      subtitleLineCount={1}
+      subtitle={hasLargeText ? score : headwords.join(", ")}
+      subtitleLineCount={hasLargeText ? undefined : 1}
       accessibilityLabel={`${title}, ${score}`}
-      leading={<ScoreRing percent={percent} />}
+      leading={!hasLargeText && <ScoreRing percent={percent} />}
       onPress={() => router.navigate(createSourceLink("/study", "level", group.id))}
       trailing={
         <Button

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useReadingPlayer } from "@/src/lib/player/use-reading-player";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
 import { LARGE_RADIUS } from "@/src/lib/theme/metrics";
@@ -18,11 +19,12 @@ export function PlayerScreen(props: Props) {
   // The queue is fixed when the player opens, so a sync cannot restart it.
   const [source] = useState(props.source);
   const { index, isPlaying, togglePlayback, skip } = useReadingPlayer(source);
+  const hasLargeText = useHasLargeText();
   const item = source.items[index];
 
   return (
     <Screen title={source.title} helpKey="player.help.player" navigation="down">
-      <Card style={styles.card}>
+      <Card style={[styles.card, hasLargeText && styles.tallCard]}>
         {item && (
           <ScrollView
             key={index}
@@ -57,6 +59,7 @@ export function PlayerScreen(props: Props) {
 const styles = StyleSheet.create({
   // The card's height does not depend on its text, which keeps the controls still.
   card: { flexGrow: 1, minHeight: 240, borderRadius: LARGE_RADIUS },
+  tallCard: { minHeight: 370 },
   cardContent: { flexGrow: 1, justifyContent: "center", gap: 6, padding: 16 },
   example: { marginTop: 12, paddingVertical: 12 },
 });

@@ -20,7 +20,7 @@ export function QuestionPrompt({ question: { item, prompt, hint }, type }: Props
 
   return (
     <View style={styles.prompt}>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} isCentered>
         {t(`quiz.types.${type}.title`)}
       </AppText>
       {isEnglishPrompt ? (

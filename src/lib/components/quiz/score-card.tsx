@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useIsShortWindow } from "@/src/lib/hooks/use-is-short-window";
 import type { QuizResult } from "@/src/lib/store/quiz-slice";
 import { AppText } from "../app-text";
 import { Badge } from "../badge";
@@ -13,13 +14,14 @@ type Props = { title: string; result: QuizResult };
 export function ScoreCard({ title, result }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isShortWindow = useIsShortWindow();
   const { percent, correct, total } = result;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isShortWindow && styles.compactCard]}>
       <ProgressRing
-        size={160}
-        strokeWidth={12}
+        size={isShortWindow ? 140 : 160}
+        strokeWidth={isShortWindow ? 9 : 12}
         fraction={percent / 100}
         color={palette[getScoreColor(percent)]}
       >
@@ -58,5 +60,6 @@ function ComparisonBadge({ result }: { result: QuizResult }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", paddingVertical: 24 },
+  compactCard: { gap: 6, paddingVertical: 12 },
   percent: { fontSize: 40, lineHeight: 46 },
 });

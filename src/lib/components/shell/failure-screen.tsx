@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { Button } from "../button";
 import { EmptyState } from "../empty-state";
 
@@ -32,5 +33,5 @@ export function FailureScreen({ reason, onRetry }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: 56 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 56 },
 });

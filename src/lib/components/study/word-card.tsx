@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { StudyItem } from "@/src/lib/content/study-item";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { AppText } from "../app-text";
 import { Badge } from "../badge";
 import { Button } from "../button";
@@ -16,6 +17,7 @@ type Props = { item: StudyItem; isMeaningHidden: boolean };
 
 export function WordCard({ item, isMeaningHidden }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [isRevealed, setIsRevealed] = useState(false);
   const isMeaningShown = !isMeaningHidden || isRevealed;
 
@@ -24,7 +26,13 @@ export function WordCard({ item, isMeaningHidden }: Props) {
       <View style={styles.word}>
         {item.pos && <Badge tone="primary" label={t(`common.pos.${item.pos}`)} />}
         <HeadwordText headword={item.headword} />
-        {!!item.ipa && <AppText color="textSecondary" isCentered>{`/${item.ipa}/`}</AppText>}
+        {!!item.ipa && (
+          <AppText
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+          >{`/${item.ipa}/`}</AppText>
+        )}
         <View style={styles.speaker}>
           <SpeakButton item={item} variant="large" />
         </View>
@@ -53,8 +61,8 @@ export function WordCard({ item, isMeaningHidden }: Props) {
         )}
       </View>
       {!!item.example && (
-        <Card background="background" style={styles.example}>
-          <View style={styles.exampleText}>
+        <Card background="background" style={!hasLargeText && styles.example}>
+          <View style={[styles.exampleText, !hasLargeText && styles.fill]}>
             <ExampleText variant="lead" example={item.example} headword={item.headword} />
             {isMeaningShown && !!item.exampleTranslation && (
               <AppText variant="detail" color="textSecondary">
@@ -76,5 +84,6 @@ const styles = StyleSheet.create({
   meaning: { minHeight: 50, justifyContent: "center" },
   revealButton: { paddingHorizontal: 20 },
   example: { flexDirection: "row", alignItems: "flex-start", paddingRight: 12 },
-  exampleText: { flex: 1, gap: 6 },
+  exampleText: { gap: 6 },
+  fill: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import type { StudyItem } from "@/src/lib/content/study-item";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { AppText } from "../app-text";
 import { Card } from "../card";
 import { ExampleText } from "../example-text";
@@ -9,10 +10,12 @@ import { AddToWordbookButton } from "../wordbooks/add-to-wordbook-button";
 type Props = { item: StudyItem };
 
 export function SynonymCard({ item }: Props) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.word}>
+        <View style={[styles.word, hasLargeText && styles.fullWidth]}>
           <AppText role="heading" variant="heading" style={styles.shrinkable}>
             {item.headword}
           </AppText>
@@ -29,7 +32,11 @@ export function SynonymCard({ item }: Props) {
       {!!item.example && (
         <Card background="background" style={styles.example}>
           <View style={styles.exampleText}>
-            <ExampleText example={item.example} headword={item.headword} />
+            <ExampleText
+              variant={hasLargeText ? "detail" : "body"}
+              example={item.example}
+              headword={item.headword}
+            />
           </View>
           <SpeakButton item={item} part="example" />
         </Card>
@@ -40,8 +47,9 @@ export function SynonymCard({ item }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 8 },
-  header: { flexDirection: "row", alignItems: "center", marginRight: -10 },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", marginRight: -10 },
   word: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  fullWidth: { minWidth: "100%" },
   shrinkable: { flexShrink: 1 },
   example: {
     flexDirection: "row",
