@@ -9,19 +9,22 @@ import { MissingWordbookScreen } from "@/src/lib/components/wordbooks/missing-wo
 import { useWordbookEntries } from "@/src/lib/hooks/use-wordbook-entries";
 import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";
 
-type Params = { wordbookId?: string; entryId?: string; headword?: string };
+type Params = { wordbookId?: string; entryId?: string; headword?: string; meaning?: string };
 
 export default function EntryScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<Params>();
   const { wordbookId, entryId } = params;
   // A repeated query parameter arrives as an array.
-  const headword = params.headword?.toString();
+  const initialText = {
+    headword: params.headword?.toString(),
+    meaning: params.meaning?.toString(),
+  };
   const { wordbook, entries, status, reloadEntries } = useWordbookEntries(wordbookId);
   // The editor keeps the state that it opened with, whatever a sync changes afterwards.
   const [snapshot, setSnapshot] = useState<{ wordbook: Wordbook; entry?: Entry }>();
 
-  if (snapshot || !wordbookId) return <EntryEditor {...snapshot} headword={headword} />;
+  if (snapshot || !wordbookId) return <EntryEditor {...snapshot} initialText={initialText} />;
   if (!wordbook) return <MissingWordbookScreen wordbookId={wordbookId} />;
 
   if (status !== "loaded") {

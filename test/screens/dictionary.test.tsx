@@ -77,6 +77,15 @@ test("offers the entry editor with the word that was not found", async () => {
   expect(await screen.findByDisplayValue("upskill")).toBeVisible();
 });
 
+test("offers the entry editor with a Japanese query as the meaning", async () => {
+  await renderApp({ route: "/dictionary" });
+  await typeQuery("学び直しの機会");
+
+  await pressButton("Add it manually");
+
+  expect(await screen.findByLabelText("Meaning")).toHaveDisplayValue("学び直しの機会");
+});
+
 test("lists an opened entry under recent searches after a restart", async () => {
   const { services } = await renderApp({ route: "/dictionary" });
   await typeQuery("went");

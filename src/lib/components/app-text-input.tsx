@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { DARK_PALETTE } from "@/src/lib/theme/palette";
 import {
@@ -24,14 +24,19 @@ const VERBATIM_PROPS = {
 /** An unframed text input in the app's font and colors. */
 export function AppTextInput({ isVerbatim, style, ...inputProps }: AppTextInputProps) {
   const palette = usePalette();
-  const isJapanese = JAPANESE_RUN_PATTERN.test(inputProps.value || inputProps.placeholder || "");
-  const fontFamily = (isJapanese ? JAPANESE_FONTS : LATIN_FONTS).regular;
+  // The font never depends on `value`: changing it would restyle the text in mid IME composition.
+  const isLatin =
+    isVerbatim && !inputProps.multiline && !JAPANESE_RUN_PATTERN.test(inputProps.placeholder ?? "");
+  const fontFamily = (isLatin ? LATIN_FONTS : JAPANESE_FONTS).regular;
 
   return (
     <TextInput
       placeholderTextColor={palette.textSecondary}
       keyboardAppearance={palette === DARK_PALETTE ? "dark" : "light"}
-      selectionColor={palette.primary}
+      // Android paints the selection in exactly this color, where iOS makes it translucent.
+      selectionColor={Platform.OS === "android" ? `${palette.primary}55` : palette.primary}
+      selectionHandleColor={palette.primary}
+      cursorColor={palette.primary}
       maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
       style={[styles.input, { color: palette.text, fontFamily }, style]}
       {...(isVerbatim && VERBATIM_PROPS)}

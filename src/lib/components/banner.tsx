@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { MIN_TOUCH_SIZE, RADIUS } from "@/src/lib/theme/metrics";
 import { TONE_COLORS, type Tone } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
@@ -29,17 +30,23 @@ export function Banner({ message, tone, icon = TONE_ICONS[tone], action, onDismi
   const palette = usePalette();
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = palette[tone === "neutral" ? "track" : background];
+  useAnnouncement(tone === "error" ? message : undefined);
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.content}>
-        <AppText variant="detail" color={foreground} style={styles.message}>
+        <AppText
+          maxFontSizeMultiplier={1.5}
+          variant="detail"
+          color={foreground}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="detail" weight="bold" color={foreground}>
+            <AppText maxFontSizeMultiplier={1.5} variant="detail" weight="bold" color={foreground}>
               {action.label}
             </AppText>
           </Touchable>

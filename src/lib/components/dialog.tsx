@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
+import { useScrollToFocusedInput } from "@/src/lib/hooks/use-scroll-to-focused-input";
 import { LARGE_RADIUS } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
 
@@ -17,7 +19,12 @@ type Props = PropsWithChildren<{
 export function Dialog({ title, message, onClose, isPersistent, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const margins = { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 };
+  const keyboardHeight = useKeyboardHeight();
+  const focusScrollProps = useScrollToFocusedInput();
+  const margins = {
+    marginTop: insets.top + 16,
+    marginBottom: Math.max(keyboardHeight, insets.bottom) + 16,
+  };
 
   return (
     <Modal
@@ -27,8 +34,8 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
+        onAccessibilityEscape={onClose}
         style={[styles.overlay, { backgroundColor: palette.scrim }]}
       >
         {!isPersistent && (
@@ -41,7 +48,11 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
             { backgroundColor: palette.surface, borderColor: palette.border },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...focusScrollProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -49,7 +60,7 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
             <View style={styles.controls}>{children}</View>
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

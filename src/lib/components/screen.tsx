@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
-import { useKeyboardVisible } from "@/src/lib/hooks/use-keyboard-visible";
+import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
+import { useScrollToFocusedInput } from "@/src/lib/hooks/use-scroll-to-focused-input";
 import { LARGE_RADIUS, SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { StorageBanner } from "./storage-banner";
@@ -33,21 +34,29 @@ export function Screen({
 }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardVisible();
-  const bottomInset = headerProps.navigation === "tab" || isKeyboardVisible ? 0 : insets.bottom;
+  const keyboardHeight = useKeyboardHeight();
+  const focusScrollProps = useScrollToFocusedInput();
+  const bottomInset = headerProps.navigation === "tab" || keyboardHeight > 0 ? 0 : insets.bottom;
   // Without a footer, scrolling content passes behind the home indicator.
   const scrollInset = isScrollable && !footer ? bottomInset : 0;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: palette.background, paddingTop: insets.top }]}
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: palette.background,
+          paddingTop: insets.top,
+          paddingBottom: keyboardHeight,
+        },
+      ]}
     >
       <ScreenHeader {...headerProps} />
       <StorageBanner />
       {isScrollable ? (
         <ScrollView
           key={contentKey}
+          {...focusScrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,
@@ -76,7 +85,7 @@ export function Screen({
       >
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { ANIMATION_DURATION_MS } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
@@ -15,11 +15,14 @@ type Props = {
 /** A row that toggles wherever it is pressed. */
 export function SwitchRow({ label, description, isOn, onChange }: Props) {
   const palette = usePalette();
+  // CSS transitions, unlike Reanimated's other animations, ignore the system setting.
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       style={styles.row}
@@ -40,7 +43,7 @@ export function SwitchRow({ label, description, isOn, onChange }: Props) {
               backgroundColor: isOn ? palette.onPrimary : palette.textSecondary,
               transform: [{ translateX: isOn ? 20 : 0 }],
               transitionProperty: "transform",
-              transitionDuration: ANIMATION_DURATION_MS,
+              transitionDuration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
             },
           ]}
         />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { RADIUS } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
@@ -19,6 +20,7 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = palette[error ? "error" : isFocused ? "primary" : "border"];
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -28,6 +30,7 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
       <View style={[styles.frame, { backgroundColor: palette.surface, borderColor }]}>
         <AppTextInput
           aria-label={label}
+          accessibilityHint={message}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
           onFocus={(event) => {

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
 import {
   ANIMATION_DURATION_MS,
   MIN_TOUCH_SIZE,
@@ -27,6 +28,7 @@ type Props = { content: ToastContent; onHide: () => void };
 export function Toast({ content, onHide }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const marginBottom = Math.max(useKeyboardHeight(), insets.bottom) + BOTTOM_OFFSET;
   const { message, action } = content;
 
   useEffect(() => {
@@ -41,13 +43,13 @@ export function Toast({ content, onHide }: Props) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Animated.View
         entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[
           styles.toast,
           !action && styles.passive,
-          { backgroundColor: palette.inverseSurface, marginBottom: insets.bottom + BOTTOM_OFFSET },
+          { backgroundColor: palette.inverseSurface, marginBottom },
         ]}
       >
         <View style={styles.message}>
@@ -63,7 +65,7 @@ export function Toast({ content, onHide }: Props) {
           </Touchable>
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

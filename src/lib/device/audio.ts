@@ -10,8 +10,8 @@ export function createAudioService(): AudioService {
   let requestCount = 0;
 
   const getPlayer = once((): AudioPlayer => {
-    // iOS suspends a locked app whose audio session is deactivated between two clips.
-    const player = createAudioPlayer(null, { keepAudioSessionActive: true });
+    // Without `keepAudioSessionActive`, other apps' audio resumes when a clip ends.
+    const player = createAudioPlayer(null);
     player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
       if (error) endPlayback(new Error(`Clip playback failed: ${error}`));
       else if (didJustFinish) endPlayback("finished");

@@ -1,5 +1,6 @@
 import { createAudioPlaylist } from "expo-audio";
 import type { MediaSessionService } from "@/src/lib/services/media-session";
+import { retainAudioFocus } from "./audio-focus";
 import { configureAudioMode } from "./audio-mode";
 import { createPlaylistSession, SILENT_TRACK_COUNT } from "./playlist-session";
 
@@ -15,7 +16,16 @@ export function createMediaSessionService(): MediaSessionService {
         loop: "all",
         updateInterval: STATUS_INTERVAL_MS,
       });
-      return createPlaylistSession(playlist, onCommand);
+      const session = createPlaylistSession(playlist, onCommand);
+      // iOS suspends a locked app whose audio session is deactivated between two sounds.
+      const releaseAudioFocus = retainAudioFocus();
+      return {
+        ...session,
+        close() {
+          session.close();
+          releaseAudioFocus();
+        },
+      };
     },
   };
 }

@@ -2,6 +2,7 @@ import { getAvailableVoicesAsync, maxSpeechInputLength, speak, stop } from "expo
 import { Platform } from "react-native";
 import { createPlaybackChannel } from "@/src/lib/services/playback-channel";
 import type { SpeechLanguage, SpeechService } from "@/src/lib/services/speech";
+import { retainAudioFocus } from "./audio-focus";
 import { configureAudioMode } from "./audio-mode";
 
 const LANGUAGE_TAGS: Record<SpeechLanguage, string> = { en: "en-US", ja: "ja-JP" };
@@ -24,6 +25,8 @@ export function createSpeechService(): SpeechService {
       await configureAudioMode();
       if (requestNumber !== requestCount) return "stopped";
 
+      // expo-speech neither requests audio focus on Android nor deactivates the session on iOS.
+      const releaseAudioFocus = retainAudioFocus();
       return startPlayback((end) =>
         // Android rejects longer text without calling any callback.
         speak(text.slice(0, maxSpeechInputLength), {
@@ -35,7 +38,7 @@ export function createSpeechService(): SpeechService {
           onStopped: () => end("stopped"),
           onError: end,
         }),
-      );
+      ).finally(releaseAudioFocus);
     },
     stopSpeech,
     async hasVoice(language) {

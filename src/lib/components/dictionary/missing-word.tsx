@@ -16,7 +16,7 @@ export function MissingWord({ text }: Props) {
   const isKeyboardVisible = useKeyboardVisible();
   const word = text.normalize("NFKC").trim();
   const isMeaning = containsJapanese(word);
-  const params = isMeaning ? {} : { headword: word };
+  const params = isMeaning ? { meaning: word } : { headword: word };
   const title = t("dictionary.noResults.title");
   const addButton = (
     <Button

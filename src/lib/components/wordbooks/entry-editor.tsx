@@ -30,16 +30,16 @@ type Props = {
   /** The entry as it was when the editor opened. Without it, saving adds one. */
   entry?: Entry;
   /** Prefills a new entry. */
-  headword?: string;
+  initialText?: { headword?: string; meaning?: string };
 };
 
-export function EntryEditor({ wordbook, entry, headword }: Props) {
+export function EntryEditor({ wordbook, entry, initialText }: Props) {
   const { t } = useTranslation();
   const store = useAppStore();
   const goBack = useGoBack();
   const showToast = useToast();
   const pickWordbook = useWordbookPicker();
-  const [initialDraft, setInitialDraft] = useState(() => createDraft(entry ?? { headword }));
+  const [initialDraft, setInitialDraft] = useState(() => createDraft(entry ?? initialText));
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [refusal, setRefusal] = useState<RefusalStatus>();
