@@ -36,10 +36,12 @@ async function verifyClips(kind: string, clips: Clip[], vocabulary: Set<string>)
 async function verifyNarration() {
   const vocabulary = await readRecognizerVocabulary();
   const clips = readClips();
-  for (const kind of CLIP_KINDS) {
-    const clipsOfKind = clips.filter((clip) => clip.kind === kind);
-    await verifyClips(kind, clipsOfKind, vocabulary);
-  }
+  await Promise.all(
+    CLIP_KINDS.map((kind) => {
+      const clipsOfKind = clips.filter((clip) => clip.kind === kind);
+      return verifyClips(kind, clipsOfKind, vocabulary);
+    }),
+  );
 }
 
 void verifyNarration();
