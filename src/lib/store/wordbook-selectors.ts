@@ -50,7 +50,10 @@ export function selectEntry(state: RootState, wordbookId: string, entryId: strin
   return selectEntries(state, wordbookId).find((entry) => entry.id === entryId);
 }
 
-export function selectEntriesStatus(state: RootState, wordbookId: string) {
+export function selectEntriesStatus(
+  state: RootState,
+  wordbookId: string,
+): "loading" | "loaded" | "error" {
   if (state.wordbooks.contentsById[wordbookId]) return "loaded";
   return state.wordbooks.loadErrorsById[wordbookId] ? "error" : "loading";
 }
