@@ -5,6 +5,7 @@ import {
   moveEntry,
   resolveConflict,
 } from "@/src/lib/store/entry-thunks";
+import { selectHasSyncFailure } from "@/src/lib/store/sync-slice";
 import { selectEditableWordbooks, selectWordbook } from "@/src/lib/store/wordbook-selectors";
 import { renameWordbook } from "@/src/lib/store/wordbook-thunks";
 import { callApi } from "@/src/lib/sync/call-api";
@@ -217,6 +218,16 @@ test("does not remove from this phone a wordbook that has become the only copy",
 
   expect(error?.code).toBe("forbidden");
   expect(owner.getNames()).toEqual(["Weak"]);
+});
+
+test("keeps no sync failure for a wordbook that became local while storage was full", async () => {
+  const { owner, id } = await createSharedWordbook();
+  await owner.dispatch(callApi("deleteWordbook", { params: { id } }));
+  owner.services.storage.failWrites();
+
+  await syncDevices(owner);
+
+  expect(selectHasSyncFailure(owner.getState())).toBe(false);
 });
 
 test("uploads a wordbook again after the server deleted it", async () => {

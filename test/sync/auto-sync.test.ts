@@ -98,6 +98,18 @@ test("retries a failed sync that a screen started", async () => {
   expect(member.getStatus(id)).toBe("synced");
 });
 
+test("retries a failed full sync although an edit was sent in the meantime", async () => {
+  const { member, server, id, requests } = await startMemberAutoSync();
+  server.addFault({ route: "listWordbooks", error: "internal_error", count: 1 });
+  member.services.system.enterForeground();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await member.editMeaning(id, "budget", "new");
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(requests.map(({ init }) => init.method)).toEqual(["GET", "PUT", "GET"]);
+});
+
 test("sends nothing after it is stopped", async () => {
   const { member, id, requests, stop } = await startMemberAutoSync();
   await member.editMeaning(id, "budget", "new");

@@ -9,6 +9,7 @@ import {
 import { selectWordbook } from "@/src/lib/store/wordbook-selectors";
 import { callApi } from "@/src/lib/sync/call-api";
 import { dismissNotice } from "@/src/lib/sync/notices";
+import { syncAllWordbooks } from "@/src/lib/sync/sync-all";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 import { getBaseVersion } from "@/src/lib/wordbooks/wordbook";
 import {
@@ -70,19 +71,25 @@ test("makes one entry when two members add the same word offline", async () => {
   expect(member.getNotices()).toMatchObject([{ type: "duplicate_merged", headword: "agenda" }]);
 });
 
-test("does not let a clock that has been a day ahead since before its last sync win", async () => {
-  const { owner, member, id, clock } = await createSharedWordbook();
-  member.clock.skew = DAY_MS;
-  await member.dispatch(syncWordbook(id));
-  await member.editMeaning(id, "budget", "earlier");
-  clock.time += 60_000;
-  await owner.editMeaning(id, "budget", "later");
-  clock.time += 60_000;
+test.each([
+  ["sync of the wordbook", syncWordbook],
+  ["full sync", syncAllWordbooks],
+])(
+  "does not let a clock that has been a day ahead since before its last %s win",
+  async (_, sync) => {
+    const { owner, member, id, clock } = await createSharedWordbook();
+    member.clock.skew = DAY_MS;
+    await member.dispatch(sync(id));
+    await member.editMeaning(id, "budget", "earlier");
+    clock.time += 60_000;
+    await owner.editMeaning(id, "budget", "later");
+    clock.time += 60_000;
 
-  await syncDevices(owner, member);
+    await syncDevices(owner, member);
 
-  expect(member.getEntry(id, "budget").meaning).toBe("later");
-});
+    expect(member.getEntry(id, "budget").meaning).toBe("later");
+  },
+);
 
 test("notifies the member whose edit arrives after a later one", async () => {
   const { owner, member } = await createConcurrentEdits();

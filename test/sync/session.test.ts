@@ -162,6 +162,16 @@ test("signs in with a pasted magic link", async () => {
   expect(device.getProfile().email).toBe("aiko@example.com");
 });
 
+test("finds the code in a link that a mail service wrapped in a redirect", async () => {
+  const device = await createTestDevice();
+  const { link, code } = await requestMail(device, "aiko@example.com");
+  const redirectUrl = `https://mail.example.com/redirect?url=${encodeURIComponent(link)}&data=1`;
+
+  const { data } = await device.dispatch(inspectMagicLink(redirectUrl));
+
+  expect(data?.code).toBe(code);
+});
+
 test("reports that a link would switch to an unconfirmed account", async () => {
   const { member } = await createSharedWordbook();
   const { code } = await requestMail(member, "aiko@example.com");

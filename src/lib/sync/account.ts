@@ -1,14 +1,10 @@
 import type { Profile } from "@/protocol/accounts";
 import type { RouteRequest } from "@/protocol/routes";
-import { releaseProgress } from "@/src/lib/store/progress-thunks";
 import { selectProfile } from "@/src/lib/store/session-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
-import { commitWordbook, runWordbookTransaction } from "@/src/lib/store/wordbook-transactions";
-import { isOwnWordbook } from "@/src/lib/wordbooks/wordbook";
-import { convertToLocal, discardWordbook } from "./access-changes";
 import { createFailure, SUCCESS, type RequestResult } from "./api-client";
 import { callApi } from "./call-api";
-import { removeAccountNotices } from "./notices";
+import { releaseAccount } from "./release-account";
 import { clearSession, saveProfile } from "./session";
 import { reloadProgress } from "./sign-in";
 
@@ -50,38 +46,9 @@ export function deleteAccount(): AppThunk<Promise<RequestResult>> {
     const result = await dispatch(callApi("deleteAccount", {}));
     if (result.error) return result;
 
-    await dispatch(releaseWordbooks(accountId));
-    await dispatch(removeAccountNotices(accountId));
-    await dispatch(releaseProgress(accountId));
+    await dispatch(releaseAccount(accountId));
     await dispatch(clearSession());
     await dispatch(reloadProgress());
     return SUCCESS;
-  };
-}
-
-function releaseWordbooks(accountId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const getWordbooks = () =>
-      Object.values(getState().wordbooks.byId).filter((book) => book.accountId === accountId);
-
-    // This pass may create recovery wordbooks, which the next one releases.
-    for (const { id } of getWordbooks().filter((wordbook) => !isOwnWordbook(wordbook))) {
-      await dispatch(
-        runWordbookTransaction(id, async (loaded) => {
-          if (loaded) await dispatch(discardWordbook(loaded, "removed"));
-        }),
-      );
-    }
-    for (const { id } of getWordbooks().filter(isOwnWordbook)) {
-      await dispatch(
-        runWordbookTransaction(id, async (loaded) => {
-          if (!loaded) return;
-          const { wordbook, content } = convertToLocal(loaded);
-          await dispatch(
-            commitWordbook({ wordbook: { ...wordbook, accountId: undefined }, content }),
-          );
-        }),
-      );
-    }
   };
 }

@@ -32,6 +32,20 @@ test("reports offline after 15 seconds without a response", async () => {
   expect(onResult).toHaveBeenCalledWith({ error: { code: "offline" } });
 });
 
+test("reports offline when the timeout truncates the body", async () => {
+  jest.useFakeTimers();
+  const readText = (signal: RequestInit["signal"]) =>
+    new Promise((resolve) => signal?.addEventListener("abort", () => resolve('{"friends":[')));
+  const network = createFakeNetwork({
+    fetch: async (_url, init) => ({ ok: true, text: () => readText(init?.signal) }) as Response,
+  });
+
+  const result = sendRequest(network, "listFriends", {}, "secret");
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toEqual({ error: { code: "offline" } });
+});
+
 test("names an invalid field without sending the request", async () => {
   const network = createNetwork("{}");
 

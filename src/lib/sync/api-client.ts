@@ -85,7 +85,9 @@ async function fetchText(network: NetworkService, url: string, init: RequestInit
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await network.fetch(url, { ...init, signal: controller.signal });
-    return { response, text: await response.text() };
+    const text = await response.text();
+    // On Android, Expo's `fetch` resolves an aborted read with the part of the body that arrived.
+    return controller.signal.aborted ? undefined : { response, text };
   } catch {
     return undefined;
   } finally {

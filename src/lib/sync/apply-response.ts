@@ -34,7 +34,7 @@ export function applyResponse(
     const couldEdit = isWordbookActionAllowed(wordbook, "edit_entries");
     const canEdit = isActionAllowed(response.role, "edit_entries");
     if (couldEdit && !canEdit) return dispatch(makeReadOnly(merged));
-    if (!couldEdit && canEdit) await dispatch(dismissAccessNotice(wordbook.id));
+    if (!couldEdit && canEdit) await dispatch(dismissAccessNotice(wordbook));
     return dispatch(commitWordbook(merged));
   };
 }

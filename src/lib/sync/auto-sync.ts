@@ -38,16 +38,17 @@ export function startAutoSync(): AppThunk<() => void> {
       retryTimeout = setTimeout(syncAll, Math.max(delay, retryAfterSeconds * 1000));
     }
 
-    async function runSync(sync: AppThunk<Promise<RequestResult>>) {
+    async function runSync(sync: AppThunk<Promise<RequestResult>>, { isFullSync = false } = {}) {
       if (getState().session.token === undefined) return;
       const { error } = await dispatch(sync);
       if (isStopped || error?.code === "signed_out") return;
       if (error) scheduleRetry(error.retryAfterSeconds);
-      else if (!selectHasSyncFailure(getState())) clearTimeout(retryTimeout);
+      // Sending an edit does not fetch what a failed full sync missed.
+      else if (isFullSync && !selectHasSyncFailure(getState())) clearTimeout(retryTimeout);
       failureCount = error ? failureCount + 1 : 0;
     }
 
-    const syncAll = () => void runSync(syncAllWordbooks());
+    const syncAll = () => void runSync(syncAllWordbooks(), { isFullSync: true });
     const syncAfterEdit = debounce(() => void runSync(syncUnsentChanges()), DEBOUNCE_MS);
 
     function handleStateChange() {

@@ -49,7 +49,7 @@ function saveDownload(
     const { wordbook, content } = mergeResponse(empty, response, dispatch(getDeviceTime()));
 
     await dispatch(commitWordbook({ wordbook: dispatch(resolveNameClash(wordbook)), content }));
-    await dispatch(dismissAccessNotice(id));
+    await dispatch(dismissAccessNotice(wordbook));
     return id;
   };
 }

@@ -1,6 +1,7 @@
 import type { GrantRole } from "@/protocol/roles";
 import type { RouteResponse } from "@/protocol/routes";
 import type { Grant } from "@/protocol/wordbooks";
+import { selectAccountId } from "@/src/lib/store/session-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
 import { selectWordbook } from "@/src/lib/store/wordbook-selectors";
 import { commitWordbook, runWordbookTransaction } from "@/src/lib/store/wordbook-transactions";
@@ -18,8 +19,11 @@ export function sendGrant(
   cloudId: string,
   grant: Grant,
 ): AppThunk<Promise<RequestResult<RouteResponse<"setGrants">>>> {
-  return (dispatch, _getState, { grantLock }) =>
-    grantLock(async () => {
+  return (dispatch, getState, { grantLock }) => {
+    const accountId = selectAccountId(getState());
+    return grantLock(async () => {
+      // Another user can sign in while this change waits for the lock.
+      if (selectAccountId(getState()) !== accountId) return createFailure("signed_out");
       const list = await dispatch(callApi("listWordbooks", {}));
       if (list.error) return list;
       const summary = list.data.wordbooks.find(({ id }) => id === cloudId);
@@ -30,6 +34,7 @@ export function sendGrant(
       dispatch(invalidateQueries(["wordbooks"]));
       return result;
     });
+  };
 }
 
 /** Sets a friend's role in a cloud wordbook that the user owns. */

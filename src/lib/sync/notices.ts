@@ -49,11 +49,16 @@ function getSubject(details: NoticeDetails): string {
   return details.type === "changes_recovered" ? `recovery/${details.reason}` : "access";
 }
 
+/** Two accounts can hold the same wordbook id on one device, one after the other. */
+function getNoticeId(accountId: string | undefined, wordbookId: string, details: NoticeDetails) {
+  return `${accountId ?? "local"}/${wordbookId}/${getSubject(details)}`;
+}
+
 export function addNotice(wordbook: Wordbook, details: NoticeDetails): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     const notice: Notice = {
       ...details,
-      id: `${wordbook.id}/${getSubject(details)}`,
+      id: getNoticeId(wordbook.accountId, wordbook.id, details),
       accountId: wordbook.accountId,
       wordbookId: wordbook.id,
       wordbookName: wordbook.name,
@@ -73,8 +78,8 @@ export function dismissNotice(noticeId: string): AppThunk<Promise<void>> {
 }
 
 /** Removes the notice of lost access, once the user has access again. */
-export function dismissAccessNotice(wordbookId: string) {
-  return dismissNotice(`${wordbookId}/${getSubject({ type: "access_removed" })}`);
+export function dismissAccessNotice({ accountId, id }: Wordbook) {
+  return dismissNotice(getNoticeId(accountId, id, { type: "access_removed" }));
 }
 
 export function removeAccountNotices(accountId: string): AppThunk<Promise<void>> {

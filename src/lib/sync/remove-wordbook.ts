@@ -26,7 +26,7 @@ export function deleteWordbook(wordbookId: string): AppThunk<Promise<RequestResu
   };
 }
 
-export function leaveWordbook(cloudId: string): AppThunk<Promise<RequestResult>> {
+function leaveWordbook(cloudId: string): AppThunk<Promise<RequestResult>> {
   return async (dispatch, getState) => {
     const userId = selectProfile(getState())?.userId;
     if (userId === undefined) return createFailure("signed_out");

@@ -1,14 +1,19 @@
 import { attemptAsync } from "es-toolkit";
 import type { Session } from "@/protocol/accounts";
 import { loadProgress } from "@/src/lib/store/progress-thunks";
-import { selectAccountId, selectProfile } from "@/src/lib/store/session-slice";
+import { quitQuiz } from "@/src/lib/store/quiz-slice";
+import { selectProfile } from "@/src/lib/store/session-slice";
 import { selectLanguage } from "@/src/lib/store/settings-slice";
 import { setStorageStatus } from "@/src/lib/store/storage-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
 import { SUCCESS, type RequestResult } from "./api-client";
 import { callApi } from "./call-api";
 import { cloudApi } from "./cloud-api";
+import { releaseAccount } from "./release-account";
 import { revokeToken, saveSession } from "./session";
+
+/** Also matches a link that a mail service percent-encoded into its own redirect URL. */
+const LINK_CODE_PATTERN = /(?:[?&]code=|%3Fcode%3D)([\w-]+)/i;
 
 type Credentials = { email: string; password: string };
 
@@ -24,7 +29,13 @@ export type MagicLinkDetails = {
 /** Replaces the current session. Selectors then hide the data of any other account. */
 function startSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isSameAccount = selectAccountId(getState()) === session.profile.userId;
+    const previous = getState().session.profile;
+    const isSameAccount = previous?.userId === session.profile.userId;
+    if (previous && !isSameAccount) {
+      dispatch(quitQuiz());
+      // An address has one account, so the previous one no longer exists and cannot sign in again.
+      if (previous.email === session.profile.email) await dispatch(releaseAccount(previous.userId));
+    }
     dispatch(revokeToken());
     const saved = dispatch(saveSession(session));
     dispatch(cloudApi.util.resetApiState());
@@ -76,7 +87,7 @@ export function inspectMagicLink(
   input: string,
 ): AppThunk<Promise<RequestResult<MagicLinkDetails>>> {
   return async (dispatch, getState) => {
-    const code = /[?&]code=([\w-]+)/.exec(input)?.[1] ?? input.trim();
+    const code = LINK_CODE_PATTERN.exec(input)?.[1] ?? input.trim();
     const result = await dispatch(callApi("inspectCode", { body: { code } }));
     if (result.error) return result;
     const profile = selectProfile(getState());

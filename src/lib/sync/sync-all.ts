@@ -8,7 +8,7 @@ import { hasUnsentChanges, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 import { createFailure, SUCCESS, type RequestError, type RequestResult } from "./api-client";
 import { callApi } from "./call-api";
 import { invalidateQueries } from "./cloud-api";
-import { getDeviceTime, updateDevice } from "./device";
+import { getDeviceTime, updateClockOffset, updateDevice } from "./device";
 import { syncWordbook } from "./sync-wordbook";
 
 /** Whether the requests that follow would fail in the same way. */
@@ -56,6 +56,8 @@ function syncChangedWordbooks(): AppThunk<Promise<RequestResult>> {
       return list;
     }
     dispatch(invalidateQueries(["wordbooks"]));
+    // When no wordbook has changed, this is the only response with `serverTime`.
+    await dispatch(updateClockOffset(list.data.serverTime));
 
     const summaries = new Map(list.data.wordbooks.map((summary) => [summary.id, summary]));
     const changed = selectWordbooks(getState()).filter(

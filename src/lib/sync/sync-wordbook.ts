@@ -25,7 +25,8 @@ type RoundTripResult = RequestResult | undefined;
  */
 export function syncWordbook(wordbookId: string): AppThunk<Promise<RequestResult>> {
   return async (dispatch, getState, { coalesceSync }) => {
-    if (!getState().wordbooks.byId[wordbookId]?.cloud) return SUCCESS;
+    const isCloudWordbook = () => getState().wordbooks.byId[wordbookId]?.cloud !== undefined;
+    if (!isCloudWordbook()) return SUCCESS;
 
     return coalesceSync(wordbookId, async () => {
       dispatch(syncStarted(wordbookId));
@@ -34,7 +35,9 @@ export function syncWordbook(wordbookId: string): AppThunk<Promise<RequestResult
 
       const code = result.error?.code;
       const isHandled = code === "offline" || code === "signed_out" || code === "forbidden";
-      dispatch(syncFinished({ wordbookId, error: isHandled ? undefined : result.error }));
+      // No later sync would clear the error of a wordbook that was removed or became local.
+      const error = !isHandled && isCloudWordbook() ? result.error : undefined;
+      dispatch(syncFinished({ wordbookId, error }));
       return result;
     });
   };

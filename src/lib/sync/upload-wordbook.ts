@@ -28,7 +28,7 @@ export function uploadWordbook(wordbookId: string): AppThunk<Promise<RequestResu
 
         // Storing `cloudId` before the first request keeps a kill from causing a second upload.
         const isStored = await dispatch(commitWordbook(dispatch(convertToCloud(loaded, profile))));
-        await dispatch(dismissAccessNotice(wordbookId));
+        await dispatch(dismissAccessNotice(loaded.wordbook));
         return isStored ? SUCCESS : createFailure("storage_failed");
       }),
     );
