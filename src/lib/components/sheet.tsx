@@ -24,11 +24,19 @@ type Props = PropsWithChildren<{
 
 /** A bottom sheet as tall as its content. It renders nothing while it is closed. */
 export function Sheet(props: Props) {
-  // Stays true until the closing animation ends.
-  const [isMounted, setIsMounted] = useState(props.isOpen);
-  if (props.isOpen && !isMounted) setIsMounted(true);
+  // Each opening mounts its own sheet, because one that is closing cannot be presented again.
+  const [opening, setOpening] = useState({ count: 0, isOpen: false });
+  const [dismissedCount, setDismissedCount] = useState(0);
+  const { count } = opening;
+  if (props.isOpen !== opening.isOpen) {
+    setOpening({ count: props.isOpen ? count + 1 : count, isOpen: props.isOpen });
+  }
 
-  return isMounted && <MountedSheet {...props} onDismissed={() => setIsMounted(false)} />;
+  const markDismissed = () => setDismissedCount((previous) => Math.max(previous, count));
+
+  return (
+    count > dismissedCount && <MountedSheet key={count} {...props} onDismissed={markDismissed} />
+  );
 }
 
 function MountedSheet({
@@ -71,6 +79,7 @@ function MountedSheet({
       stackBehavior="push"
       maxDynamicContentSize={windowHeight - insets.top - 24}
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={null}
       handleComponent={null}
@@ -78,7 +87,6 @@ function MountedSheet({
     >
       <BottomSheetScrollView
         role="dialog"
-        aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { backgroundColor: palette.surface }]}
@@ -91,7 +99,7 @@ function MountedSheet({
                 {title}
               </AppText>
               {!!subtitle && (
-                <AppText variant="detail" color="textSecondary">
+                <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.5}>
                   {subtitle}
                 </AppText>
               )}
@@ -113,6 +121,15 @@ function MountedSheet({
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
+/** VoiceOver ignores the siblings of a modal view, which here include the screen behind. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal collapsable={false} style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -128,6 +145,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: "box-none" },
   sheet: { borderTopLeftRadius: LARGE_RADIUS, borderTopRightRadius: LARGE_RADIUS },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, gap: 12 },
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: 2 },
