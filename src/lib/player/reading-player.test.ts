@@ -215,3 +215,17 @@ test("closing before the session has opened releases it and plays nothing", asyn
   expect(mediaSession.session.isOpen).toBe(false);
   expect(getClipPaths()).toEqual([]);
 });
+
+test.each([
+  ["opening the media session", "mediaSession", "openSession"],
+  ["listing the voices", "speech", "hasVoice"],
+])("plays on the next attempt after %s failed", async (_step, serviceName, methodName) => {
+  const services = createFakeServices();
+  jest.spyOn(services[serviceName], methodName).mockRejectedValueOnce(new Error("Unavailable"));
+  const { player, speech } = createPlayer({ items: [MANUAL_ITEM], services });
+  await player.play();
+
+  await player.play();
+
+  expect(speech.utterances.map(({ text }) => text)).toEqual(["attend", "Please attend."]);
+});

@@ -1,4 +1,5 @@
 import { clamp, memoize } from "es-toolkit";
+import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
 import type { StudyItem } from "@/src/lib/content/study-item";
 import type { MediaSession, RemoteCommand } from "@/src/lib/services/media-session";
 import type { Services } from "@/src/lib/services/services";
@@ -34,15 +35,23 @@ export function createReadingPlayer(options: Options) {
   const { audio, speech } = services;
   let state: ReadingState = { index: options.initialIndex, isPlaying: false };
   let session: MediaSession | undefined;
-  let sessionRequest: Promise<MediaSession> | undefined;
+  let isClosed = false;
   /** Identifies the current playback loop. A loop with an older number exits. */
   let currentRun = 0;
 
-  const hasVoice = memoize(async (language: SpeechLanguage) => {
-    const isAvailable = await speech.hasVoice(language);
-    if (!isAvailable) onNotice(`missingVoice.${language}`);
-    return isAvailable;
+  const openSession = cacheSuccess(async () => {
+    const openedSession = await services.mediaSession.openSession(handleCommand);
+    if (isClosed) openedSession.close();
+    else session = openedSession;
   });
+  const getVoiceCheck = memoize((language: SpeechLanguage) =>
+    cacheSuccess(async () => {
+      const isAvailable = await speech.hasVoice(language);
+      if (!isAvailable) onNotice(`missingVoice.${language}`);
+      return isAvailable;
+    }),
+  );
+  const hasVoice = (language: SpeechLanguage) => getVoiceCheck(language)();
 
   function updateState(changes: Partial<ReadingState>) {
     state = { ...state, ...changes };
@@ -113,10 +122,8 @@ export function createReadingPlayer(options: Options) {
     const run = currentRun;
     updateState({ index, isPlaying: true });
     try {
-      sessionRequest ??= services.mediaSession.openSession(handleCommand);
-      const openedSession = await sessionRequest;
+      await openSession();
       if (run !== currentRun) return;
-      session = openedSession;
       updateState({});
       const resumeIndex = await playItems(run);
       if (run === currentRun) updateState({ index: resumeIndex, isPlaying: false });
@@ -147,8 +154,9 @@ export function createReadingPlayer(options: Options) {
 
   function close() {
     stopRun();
+    isClosed = true;
+    session?.close();
     session = undefined;
-    void sessionRequest?.then((openedSession) => openedSession.close());
   }
 
   function handleCommand(command: RemoteCommand) {
