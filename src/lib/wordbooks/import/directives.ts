@@ -51,14 +51,15 @@ function applyAnkiDirective(directives: Directives, key: string, value: string) 
 /** Converts an Anki field to plain text: no markup, media references or cloze markers. */
 export function convertAnkiField(field: string, { isHtml }: Directives): string {
   const text = field
-    .replace(/\[sound:[^[\]]*\]/g, "")
-    .replace(/\{\{c\d+::([^{}]*?)(?:::[^{}]*)?\}\}/g, "$1");
+    .replace(/\[sound:[^[\]]*\]/gi, "")
+    .replace(/\{\{c\d+::([^{}]*?)(?:::[^{}]*)?\}\}/gi, "$1");
   if (!isHtml) return text;
 
   const withoutTags = text
     .replace(/<(style|script|rt|rp)\b[^<>]*>[^<]*<\/\1>/gi, "")
     .replace(/<\/?(?:br|div|p|li)\b[^<>]*>/gi, "\n")
-    .replace(/<\/?[a-z!][^<>]*>/gi, "");
+    .replace(/<\/?[a-z!][^<>]*>/gi, "")
+    .replace(/&nbsp;/gi, " ");
   return decodeHTML(withoutTags)
     .replaceAll("\u00A0", " ")
     .split("\n")

@@ -127,6 +127,13 @@ test("keeps angle brackets and entities outside Anki's HTML", () => {
   expect(parsePairs("tag,<b> &amp; タグ")).toEqual([["tag", "<b> &amp; タグ"]]);
 });
 
+test("drops Anki's markup in upper case", () => {
+  const text =
+    "#SEPARATOR:TAB\n#HTML:TRUE\n<B>{{C1::FEE}}</B>&NBSP;[SOUND:FEE.MP3]\t料金<BR>手数料";
+
+  expect(parsePairs(text)).toEqual([["FEE", "料金\n手数料"]]);
+});
+
 test("ignores a user's own source column", () => {
   expect(parseText("word,meaning,source\nfee,料金,toeic").entries[0].source).toBe("manual");
 });
