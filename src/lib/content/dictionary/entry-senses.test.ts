@@ -9,7 +9,7 @@ test("falls back to the other language when an entry has no sense in the chosen 
   expect(getSenses({ headword: "book", senses: { ja: [noun], en: [] } }, "en")).toEqual([noun]);
 });
 
-test("copies the headword, the chosen sense and the first example of its part of speech", () => {
+test("copies the headword, the chosen sense and the example of its only definition", () => {
   expect(convertSenseToItem(entry, verb)).toEqual({
     source: "dict",
     sourceId: "book",
@@ -21,6 +21,13 @@ test("copies the headword, the chosen sense and the first example of its part of
 
 test("does not copy the example of another part of speech", () => {
   expect(convertSenseToItem(entry, noun).example).toBeUndefined();
+});
+
+test.each([
+  ["two meanings", { ja: [verb, { pos: "verb", text: "記帳する" }], en: [definition] }],
+  ["two definitions", { ja: [verb], en: [definition, { pos: "verb", text: "record a charge" }] }],
+])("copies no example when the part of speech has %s", (_description, senses) => {
+  expect(convertSenseToItem({ headword: "book", senses }, verb).example).toBeUndefined();
 });
 
 test("lists the sense that Japanese input matched", () => {

@@ -9,10 +9,16 @@ export function getSenses(entry: DictionaryEntry, language: DictionaryLanguage):
   return senses[language].length > 0 ? senses[language] : [...senses.ja, ...senses.en];
 }
 
-/** Returns the example of `sense`, otherwise the entry's first one for that part of speech. */
+/**
+ * Returns the example of `sense`. Without one, it returns the other language's example if each
+ * language has a single sense of that part of speech. Any other example may show another meaning.
+ */
 function findExample({ senses }: DictionaryEntry, sense: Sense): string | undefined {
-  const candidates = [sense, ...senses.ja, ...senses.en];
-  return candidates.find(({ pos, example }) => pos === sense.pos && example)?.example;
+  const groups = [senses.ja, senses.en].map((group) =>
+    group.filter(({ pos }) => pos === sense.pos),
+  );
+  const counterparts = groups.every((group) => group.length === 1) ? groups.flat() : [];
+  return [sense, ...counterparts].find(({ example }) => example)?.example;
 }
 
 /** Converts one sense for speech and for "Add to wordbook". */
