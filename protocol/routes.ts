@@ -16,7 +16,7 @@ import {
   verifyCodeResponseSchema,
 } from "./accounts";
 import { wordbookEntrySchema } from "./entries";
-import { idSchema } from "./fields";
+import { idSchema, timestampSchema } from "./fields";
 import { MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES } from "./limits";
 import { progressBatchSchema, progressSchema } from "./progress";
 import {
@@ -115,6 +115,8 @@ export const ROUTES = {
     method: "DELETE",
     path: "/friends/:userId",
     params: z.object({ userId: idSchema }),
+    /** With `addedAt`, a friend who was added again since then stays. */
+    query: z.object({ addedAt: timestampSchema.optional() }),
     response: emptyResponseSchema,
   },
 

@@ -25,8 +25,12 @@ export const friendHandlers = {
       return { friend: { userId: user.id, displayName: user.display_name, addedAt } };
     }),
 
-  removeFriend: ({ params }, context) =>
+  removeFriend: ({ params, query }, context) =>
     runAccountTransaction(context, async (transaction, owner) => {
+      const friends = await listFriends(transaction, owner.id);
+      const addedAt = friends.find(({ userId }) => userId === params.userId)?.addedAt;
+      if (query.addedAt !== undefined && query.addedAt !== addedAt) return {};
+
       const wordbookIds = await listOwnedWordbookIds(transaction, owner.id);
       await lockWordbooks(transaction, wordbookIds);
       await revokeGrants(transaction, wordbookIds, params.userId);

@@ -42,6 +42,18 @@ describeContract((backend) => {
       expect(await getResult(addFriend(profile.shareCode))).toBe("200");
     });
 
+    test("does not let a late duplicate remove a friend who was added again", async () => {
+      const { addedAt } = (await addFriend(friend.shareCode)).body.friend;
+      const request = { params: { userId: friend.userId }, query: { addedAt } };
+      await owner.call("removeFriend", request);
+      await backend.advanceTime(1000);
+      await addFriend(friend.shareCode);
+
+      await owner.call("removeFriend", request);
+
+      expect((await owner.call("listFriends")).friends).toMatchObject([{ userId: friend.userId }]);
+    });
+
     test("revokes the owner's grants when a friend is removed", async () => {
       const first = await createWordbook(owner, [
         [friend, "edit"],

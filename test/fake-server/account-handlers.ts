@@ -167,7 +167,8 @@ export const accountHandlers = {
     return { friend: { userId: friend.userId, displayName: friend.displayName, addedAt } };
   },
 
-  removeFriend({ params }, { tables, session: { user } }) {
+  removeFriend({ params, query }, { tables, session: { user } }) {
+    if (query.addedAt !== undefined && query.addedAt !== user.friends.get(params.userId)) return {};
     if (!user.friends.delete(params.userId)) return {};
     for (const wordbook of tables.wordbooks.values()) {
       if (wordbook.ownerId === user.userId) revokeGrant(wordbook, params.userId);

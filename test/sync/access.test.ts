@@ -243,7 +243,9 @@ test("uploads a wordbook again after the server deleted it", async () => {
 test("drops a removed friend from the member list", async () => {
   const { owner, member, id } = await createSharedWordbook();
 
-  await owner.dispatch(removeFriend(member.getProfile().userId));
+  const { data } = await owner.dispatch(callApi("listFriends", {}));
+
+  await owner.dispatch(removeFriend(data.friends[0]));
 
   expect(selectWordbook(owner.getState(), id)?.cloud?.members).toMatchObject([
     { displayName: "Aiko" },

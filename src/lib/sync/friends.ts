@@ -15,9 +15,14 @@ export function addFriend(shareCode: string): AppThunk<Promise<RequestResult<Fri
 }
 
 /** The server also revokes the friend's grants, which the sync that follows picks up. */
-export function removeFriend(userId: string): AppThunk<Promise<RequestResult>> {
+export function removeFriend({
+  userId,
+  addedAt,
+}: Pick<Friend, "userId" | "addedAt">): AppThunk<Promise<RequestResult>> {
   return async (dispatch) => {
-    const result = await dispatch(callApi("removeFriend", { params: { userId } }));
+    const result = await dispatch(
+      callApi("removeFriend", { params: { userId }, query: { addedAt } }),
+    );
     if (result.error) return result;
     dispatch(invalidateQueries(["friends"]));
     await dispatch(syncAllWordbooks());

@@ -40,7 +40,8 @@ export function FriendList() {
   );
 }
 
-function FriendRow({ friend: { userId, displayName: name } }: { friend: Friend }) {
+function FriendRow({ friend }: { friend: Friend }) {
+  const { userId, displayName: name } = friend;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -76,7 +77,7 @@ function FriendRow({ friend: { userId, displayName: name } }: { friend: Friend }
           title={t("sharing.friends.removeTitle", { name })}
           message={t("sharing.friends.removeMessage", { name })}
           confirmLabel={t("sharing.friends.remove")}
-          sendRequest={() => dispatch(removeFriend(userId))}
+          sendRequest={() => dispatch(removeFriend(friend))}
           onSuccess={() => showToast(t("sharing.friends.removed", { name }))}
           onClose={() => setIsRemoving(false)}
         />
