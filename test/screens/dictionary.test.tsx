@@ -8,7 +8,7 @@ import { renderApp } from "@/test/support/render-app";
 const realDictionary = createFakeDictionary();
 
 async function typeQuery(query) {
-  await fireEvent.changeText(await screen.findByLabelText("Search in English or Japanese"), query);
+  await fireEvent.changeText(await screen.findByLabelText("English or Japanese"), query);
 }
 
 async function pressButton(name) {

@@ -123,6 +123,7 @@ export const scenes: Scene[] = [
     openWeak,
     openSearch,
     fillField("wordbooks.detail.searchPlaceholder", "199"),
+    ({ page }) => page.getByText("word 199", { exact: true }).waitFor(),
   ),
   createListScene(
     "local-no-matches",

@@ -56,7 +56,11 @@ export function Dialog({ title, message, onClose, isPersistent, children }: Prop
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            {!!message && <AppText color="textSecondary">{message}</AppText>}
+            {!!message && (
+              <AppText color="textSecondary" maxFontSizeMultiplier={1.5}>
+                {message}
+              </AppText>
+            )}
             <View style={styles.controls}>{children}</View>
           </ScrollView>
         </View>

@@ -57,7 +57,7 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 16 },
-  fullWidth: { paddingHorizontal: 4, paddingVertical: 8 },
+  fullWidth: { padding: 10 },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: 100 },
   text: { maxWidth: 320, gap: 6 },
   actions: { minWidth: 200, maxWidth: "100%", gap: 8 },

@@ -53,13 +53,23 @@ export function Toast({ content, onHide }: Props) {
         ]}
       >
         <View style={styles.message}>
-          <AppText variant="detail" color="onInverseSurface" numberOfLines={4}>
+          <AppText
+            maxFontSizeMultiplier={1.5}
+            variant="detail"
+            color="onInverseSurface"
+            numberOfLines={4}
+          >
             {message}
           </AppText>
         </View>
         {action && (
           <Touchable onPress={handleAction} style={styles.action}>
-            <AppText variant="detail" weight="bold" color="inversePrimary">
+            <AppText
+              maxFontSizeMultiplier={1.5}
+              variant="detail"
+              weight="bold"
+              color="inversePrimary"
+            >
               {action.label}
             </AppText>
           </Touchable>

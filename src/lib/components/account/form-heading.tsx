@@ -12,10 +12,10 @@ export function FormHeading({ icon, tone, title, message }: Props) {
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={56} />
       <View style={styles.text}>
-        <AppText role="heading" variant="lead" weight="bold">
+        <AppText role="heading" variant="lead" weight="bold" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <AppText variant="detail" color="textSecondary">
+        <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {message}
         </AppText>
       </View>

@@ -65,7 +65,7 @@ export function SignInForm() {
 
   if (sentLinkPurpose) {
     return (
-      <Screen title={t("account.link.title")} helpKey="account.help.verify">
+      <Screen title={t("account.link.title")} helpKey="account.help.verify" contentKey="linkSent">
         <LinkSent
           email={email}
           isForPassword={sentLinkPurpose === "password"}

@@ -30,10 +30,14 @@ export function AnswerFeedback({ item, isCorrect, isLastQuestion, onNext }: Prop
           <AppText role="alert" variant="label" color={isCorrect ? "success" : "error"}>
             {t(isCorrect ? "quiz.run.correct" : "quiz.run.incorrect")}
           </AppText>
-          <AppText variant="heading">
-            {item.headword}
-            <AppText variant="detail" color="textSecondary">{`  ${item.meaning}`}</AppText>
-          </AppText>
+          <View style={styles.word}>
+            <AppText variant="heading" style={styles.shrinkable}>
+              {item.headword}
+            </AppText>
+            <AppText variant="detail" color="textSecondary" style={styles.shrinkable}>
+              {item.meaning}
+            </AppText>
+          </View>
           {!!item.example && <ExampleText example={item.example} headword={item.headword} />}
           {!!item.exampleTranslation && (
             <AppText variant="caption" color="textSecondary">
@@ -51,4 +55,6 @@ export function AnswerFeedback({ item, isCorrect, isLastQuestion, onNext }: Prop
 const styles = StyleSheet.create({
   feedback: { flexDirection: "row", alignItems: "flex-start", gap: 8, paddingBottom: 4 },
   text: { flex: 1, gap: 2 },
+  word: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  shrinkable: { flexShrink: 1 },
 });

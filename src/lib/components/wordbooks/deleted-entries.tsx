@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useTimeFormat } from "@/src/lib/hooks/use-time-format";
 import { useWordbookEntries } from "@/src/lib/hooks/use-wordbook-entries";
 import { useDeletedEntriesQuery } from "@/src/lib/sync/cloud-api";
@@ -17,6 +18,7 @@ type Props = { wordbook: Wordbook; cloudId: string };
 export function DeletedEntries({ wordbook, cloudId }: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useTimeFormat();
+  const hasLargeText = useHasLargeText();
   const { entries } = useWordbookEntries(wordbook.id);
   const { data: tombstones, error, refetch } = useDeletedEntriesQuery(cloudId);
   const { restoreEntry } = useEntryActions(wordbook.id);
@@ -31,8 +33,8 @@ export function DeletedEntries({ wordbook, cloudId }: Props) {
       getKey={(entry) => entry.id}
       onRetry={async () => refetch()}
       renderItem={({ item: entry }) => (
-        <Card style={styles.card}>
-          <View style={styles.text}>
+        <Card style={!hasLargeText && styles.card}>
+          <View style={[styles.text, !hasLargeText && styles.fill]}>
             <AppText variant="label">{entry.headword}</AppText>
             <AppText variant="detail" numberOfLines={3}>
               {entry.meaning}
@@ -61,5 +63,6 @@ export function DeletedEntries({ wordbook, cloudId }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  fill: { flex: 1 },
 });

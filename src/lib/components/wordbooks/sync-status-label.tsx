@@ -29,6 +29,7 @@ export function SyncStatusLabel({ status, label }: Props) {
       <AppText
         variant="caption"
         color={status === "synced" ? "textSecondary" : color}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label ?? t(`wordbooks.syncStatus.${status}`)}
