@@ -7,7 +7,6 @@ import {
 } from "@/protocol/routes";
 
 export type Target = { url: string; fetch?: typeof fetch };
-export type RouteClient = ReturnType<typeof createRouteClient>;
 
 /** A client for seeding, tests and benchmarks. It sends its input unvalidated. */
 export function createRouteClient(target: Target, token?: string) {

@@ -38,7 +38,7 @@ export function writeRows(fileName: string, rows: string[][]): void {
 }
 
 /** Parses `pos:text` or `pos:text // example`. */
-export function parseSense(field: string): Sense {
+function parseSense(field: string): Sense {
   const [, code = "", text, example] = /^(\w+):(.+?)(?: \/\/ (.+))?$/.exec(field) ?? [];
   const pos = POS_BY_CODE[code];
   if (!pos || !text) throw new Error(`Field "${field}" does not have the form "pos:text".`);

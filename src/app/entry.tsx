@@ -11,7 +11,7 @@ import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";
 
 type Params = { wordbookId?: string; entryId?: string; headword?: string; meaning?: string };
 
-export default function EntryScreen() {
+export default function EntryRoute() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<Params>();
   const { wordbookId, entryId } = params;

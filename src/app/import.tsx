@@ -9,7 +9,7 @@ import {
 } from "@/src/lib/components/import/import-source-step";
 import { useLeaveConfirmation } from "@/src/lib/hooks/use-leave-confirmation";
 
-export default function ImportScreen() {
+export default function ImportRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const { wordbookId } = useLocalSearchParams<{ wordbookId?: string }>();

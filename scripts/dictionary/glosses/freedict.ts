@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { gunzipSync } from "node:zlib";
-import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { WordNetPos } from "../wordnet";
 
 export type FreeDictTranslation = {

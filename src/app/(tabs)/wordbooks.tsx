@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { selectWordbooks } from "@/src/lib/store/wordbook-selectors";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
 
-export default function WordbooksScreen() {
+export default function WordbooksRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const dispatch = useAppDispatch();

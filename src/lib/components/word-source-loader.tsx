@@ -17,6 +17,7 @@ import { ErrorState } from "./error-state";
 import { LoadingState } from "./loading-state";
 import { NotFoundScreen } from "./not-found-screen";
 import { Screen } from "./screen";
+import { getGroupTitle } from "./source-labels";
 
 type Props = {
   /** For the loading and error states. */
@@ -54,7 +55,7 @@ function GroupLoader({ id, children }: ScopeProps) {
       group && {
         scope: "level",
         scopeId: id,
-        title: t("common.groupTitle", { level: group.level, groupNo: group.groupNo }),
+        title: getGroupTitle(t, group),
         items: group.words.map(convertWordToItem),
         pool: getLevelWords(group.level).map(convertWordToItem),
       }

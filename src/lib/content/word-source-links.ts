@@ -6,6 +6,8 @@ export function createSourceLink(
   pathname: "/study" | "/test/setup" | "/player",
   scope: TestScope,
   id: string,
+  /** The first card of "/study". */
+  index?: number,
 ): Href {
-  return { pathname, params: { scope, id } };
+  return { pathname, params: { scope, id, ...(index !== undefined && { index }) } };
 }

@@ -30,7 +30,7 @@ export type WordGroup = {
   words: Word[];
 };
 
-// Each level is evaluated on first use, which keeps the word list out of start-up.
+// Each level is evaluated on first use, so importing this module costs nothing.
 const LEVEL_LOADERS: Record<Level, () => Word[]> = {
   400: () => require("@/assets/content/words/400.json"),
   500: () => require("@/assets/content/words/500.json"),

@@ -1,12 +1,12 @@
 import { createContext, useCallback, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { getEntryText } from "@/protocol/entries";
 import { getAdditionMessage } from "@/src/lib/components/wordbooks/wordbook-messages";
 import { WordbookPicker } from "@/src/lib/components/wordbooks/wordbook-picker";
 import type { StudyItem } from "@/src/lib/content/study-item";
 import { addEntries } from "@/src/lib/store/entry-thunks";
 import { useAppStore } from "@/src/lib/store/hooks";
 import { selectWordbook } from "@/src/lib/store/wordbook-selectors";
-import { convertItemToEntryText } from "@/src/lib/wordbooks/entry-item";
 import { useToast } from "./toast-context";
 import { useRequiredContext } from "./use-required-context";
 
@@ -53,7 +53,7 @@ export function useAddToWordbook(): (items: StudyItem[]) => void {
     (items) => {
       async function addItems(wordbookId: string | undefined) {
         if (!wordbookId) return;
-        const texts = items.map(convertItemToEntryText);
+        const texts = items.map(getEntryText);
         const statuses = await store.dispatch(addEntries(wordbookId, texts));
         const name = selectWordbook(store.getState(), wordbookId)?.name ?? "";
         showToast(getAdditionMessage(t, name, statuses));

@@ -1,5 +1,5 @@
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { StudyItem } from "@/src/lib/content/study-item";
-import { containsJapanese } from "@/src/lib/quiz/normalize-text";
 import type { SpeechLanguage } from "@/src/lib/services/speech";
 import type { Settings } from "@/src/lib/store/settings-slice";
 

@@ -4,7 +4,7 @@ import { chunk, range, sumBy } from "es-toolkit";
 
 import type { DayCounter } from "@/protocol/progress";
 
-export const CHART_WEEK_COUNT = 4;
+const CHART_WEEK_COUNT = 4;
 const DAYS_PER_WEEK = 7;
 const DAY_LENGTH = "yyyy-MM-dd".length;
 

@@ -4,11 +4,11 @@ import { minBy, orderBy } from "es-toolkit";
 
 import type { ReviewSchedule } from "@/protocol/progress";
 import { convertWordToItem, type StudyItem } from "@/src/lib/content/study-item";
-import { findWord, getLevelWords, LEVELS } from "@/src/lib/content/words";
+import { getLevelWords, LEVELS } from "@/src/lib/content/words";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
-import { convertEntryToItem } from "@/src/lib/wordbooks/entry-item";
+import { convertEntryToItem, findSourceWord } from "@/src/lib/wordbooks/entry-item";
 
-export const MAX_REVIEW_SIZE = 20;
+const MAX_REVIEW_SIZE = 20;
 const MAX_STUDIED_DISTRACTOR_COUNT = 200;
 
 export function listDueSchedules(schedules: ReviewSchedule[], today: number): ReviewSchedule[] {
@@ -22,13 +22,9 @@ export function countDaysUntilReview(schedules: ReviewSchedule[], today: number)
   return next && Math.max(0, differenceInCalendarDays(next.dueAt, today));
 }
 
-function findBundledWord({ word }: ReviewSchedule) {
-  return word.source === "toeic" && word.sourceId ? findWord(word.sourceId) : undefined;
-}
-
 /** A schedule omits a TOEIC word's bundled example, which this restores. */
 export function convertScheduleToItem(schedule: ReviewSchedule): StudyItem {
-  const example = schedule.word.example ?? findBundledWord(schedule)?.exampleEn;
+  const example = schedule.word.example ?? findSourceWord(schedule.word)?.exampleEn;
   return convertEntryToItem({ ...schedule.word, example });
 }
 
@@ -47,7 +43,7 @@ export function createReviewSource(
   const studied = orderBy(schedules, ["reviewedAt"], ["desc"])
     .slice(0, MAX_STUDIED_DISTRACTOR_COUNT)
     .filter((schedule) => !due.includes(schedule));
-  const level = due.map(findBundledWord).find(Boolean)?.level ?? LEVELS[0];
+  const level = due.map(({ word }) => findSourceWord(word)).find(Boolean)?.level ?? LEVELS[0];
 
   const items = due.map(convertScheduleToItem);
   const pool = [

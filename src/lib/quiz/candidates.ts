@@ -1,6 +1,7 @@
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { StudyItem } from "@/src/lib/content/study-item";
 import { maskHeadwords } from "./mask-headwords";
-import { containsJapanese, normalizeAnswer, normalizeText } from "./normalize-text";
+import { normalizeAnswer, normalizeText } from "./normalize-text";
 import { parseGlosses } from "./parse-glosses";
 import type { QuizSource, QuizText } from "./quiz-types";
 

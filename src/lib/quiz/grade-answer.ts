@@ -1,4 +1,5 @@
-import { containsJapanese, normalizeAnswer } from "./normalize-text";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
+import { normalizeAnswer } from "./normalize-text";
 import type { Question, QuizResponse } from "./quiz-types";
 
 /** "empty" and "wrong_keyboard" are not answers: the question stays open. */

@@ -3,7 +3,6 @@ import { MAX_HEADWORD_LENGTH } from "@/protocol/limits";
 /** Soft hyphen, zero-width and direction controls, variation selectors and the byte order mark. */
 const INVISIBLE_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
 const LATIN_ACCENT_PATTERN = /[\u0300-\u036F]/g;
-const JAPANESE_PATTERN = /[\u3040-\u30FF\u3400-\u9FFF\uFF66-\uFF9F]/;
 
 /** Folds width, case, quotes, dashes, invisible characters and white space. Keeps accents. */
 export function normalizeText(text: string): string {
@@ -29,8 +28,4 @@ export function getWordId(headword: string): string {
   const wordId = normalizeText(headword) || headword;
   if (wordId.length <= MAX_HEADWORD_LENGTH) return wordId;
   return [...wordId].slice(0, MAX_HEADWORD_LENGTH).join("").trim();
-}
-
-export function containsJapanese(text: string): boolean {
-  return JAPANESE_PATTERN.test(text);
 }

@@ -1,4 +1,5 @@
-import { containsJapanese, normalizeText } from "./normalize-text";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
+import { normalizeText } from "./normalize-text";
 
 /** Separators that NFKC or white-space folding would turn into ordinary text. */
 const LIST_MARKER_PATTERN = /[\n\r\t①-⑳❶-❿]/g;

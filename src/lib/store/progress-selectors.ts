@@ -1,8 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { memoize, uniqBy } from "es-toolkit";
 
-import type { TestRecord, TestScope } from "@/protocol/progress";
-import { getLevelWords, type Level, type Word, type WordGroup } from "@/src/lib/content/words";
+import type { TestScope } from "@/protocol/progress";
+import { getLevelWords, type Level, type Word } from "@/src/lib/content/words";
 import {
   countStreak,
   listRecentWeeks,
@@ -39,17 +39,9 @@ export const selectRecentTests = createSelector([selectSortedTests], (records) =
   records.slice(0, RECENT_TEST_COUNT),
 );
 
-export function selectLastTest(
-  state: RootState,
-  scope: TestScope,
-  scopeId: string,
-): TestRecord | undefined {
-  return selectLastTestsByScope(state).get(getScopeKey({ scope, scopeId }));
-}
-
 /** The last score as a whole percent, or `undefined` before the first test. */
 export function selectLastScore(state: RootState, scope: TestScope, scopeId: string) {
-  const record = selectLastTest(state, scope, scopeId);
+  const record = selectLastTestsByScope(state).get(getScopeKey({ scope, scopeId }));
   return record && getScorePercent(record);
 }
 
@@ -74,10 +66,6 @@ export const selectLevelProgress = createSelector(
     wordCount: words.length,
   }),
 );
-
-export function selectGroupLearnedCount(state: RootState, group: WordGroup): number {
-  return countLearned(selectLearnedIds(state), group.words);
-}
 
 /** Among equal miss counts, a word that is still unlearned comes first, then the latest. */
 export const selectMostMissed = createSelector([selectSchedules], (schedules) =>

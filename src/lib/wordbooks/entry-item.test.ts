@@ -1,9 +1,10 @@
+import { getEntryText } from "@/protocol/entries";
 import { convertWordToItem } from "@/src/lib/content/study-item";
 import { getLevelWords } from "@/src/lib/content/words";
-import { convertEntryToItem, convertItemToEntryText } from "./entry-item";
+import { convertEntryToItem } from "./entry-item";
 
 const item = convertWordToItem(getLevelWords(400)[0]!);
-const text = convertItemToEntryText(item);
+const text = getEntryText(item);
 
 test("returns the bundled word for an unedited TOEIC entry", () => {
   expect(convertEntryToItem(text)).toEqual(item);

@@ -1,11 +1,16 @@
 import { getEntryText, type EntryText } from "@/protocol/entries";
 import type { StudyItem } from "@/src/lib/content/study-item";
-import { findWord } from "@/src/lib/content/words";
+import { findWord, type Word } from "@/src/lib/content/words";
+
+/** Returns the bundled word that a TOEIC entry was added from. */
+export function findSourceWord({ source, sourceId }: EntryText): Word | undefined {
+  return source === "toeic" && sourceId ? findWord(sourceId) : undefined;
+}
 
 /** A TOEIC entry gets the bundled word's extras only for the text that is still unedited. */
 export function convertEntryToItem(entry: EntryText): StudyItem {
   const item: StudyItem = getEntryText(entry);
-  const word = entry.source === "toeic" && entry.sourceId ? findWord(entry.sourceId) : undefined;
+  const word = findSourceWord(entry);
   if (!word) return item;
 
   return {
@@ -20,8 +25,4 @@ export function convertEntryToItem(entry: EntryText): StudyItem {
       sentenceAudio: word.sentenceAudio,
     }),
   };
-}
-
-export function convertItemToEntryText(item: StudyItem): EntryText {
-  return getEntryText(item);
 }

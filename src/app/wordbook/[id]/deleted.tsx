@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { DeletedEntries } from "@/src/lib/components/wordbooks/deleted-entries";
 import { HistoryScreen } from "@/src/lib/components/wordbooks/history-screen";
 
-export default function DeletedEntriesScreen() {
+export default function DeletedEntriesRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (

@@ -9,7 +9,7 @@ import { useWordbookEntries } from "@/src/lib/hooks/use-wordbook-entries";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 
-export default function WordbookScreen() {
+export default function WordbookRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const dispatch = useAppDispatch();
   const goBack = useGoBack();

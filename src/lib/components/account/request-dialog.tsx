@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
@@ -10,6 +11,8 @@ type Props<Data> = Omit<Confirmation, "cancelLabel"> & {
   sendRequest: () => Promise<RequestResult<Data>>;
   onSuccess: (data: Data) => void;
   onClose: () => void;
+  /** Shown above the buttons. */
+  children?: ReactNode;
 };
 
 /** Confirms a request, and stays open to show its progress or failure. */
@@ -18,6 +21,7 @@ export function RequestDialog<Data>({
   isDestructive,
   sendRequest,
   onSuccess,
+  children,
   ...dialogProps
 }: Props<Data>) {
   const { t } = useTranslation();
@@ -30,6 +34,7 @@ export function RequestDialog<Data>({
 
   return (
     <Dialog {...dialogProps}>
+      {children}
       {!!formError && <Banner tone="error" message={formError} />}
       <Button
         variant={isDestructive ? "danger" : "primary"}

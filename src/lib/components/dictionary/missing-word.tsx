@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
-import { useKeyboardVisible } from "@/src/lib/hooks/use-keyboard-visible";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
+import { useIsKeyboardVisible } from "@/src/lib/hooks/use-is-keyboard-visible";
 import { AppText } from "../app-text";
 import { Button } from "../button";
 import { Card } from "../card";
@@ -13,7 +13,7 @@ type Props = { text: string };
 export function MissingWord({ text }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const isKeyboardVisible = useKeyboardVisible();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const word = text.normalize("NFKC").trim();
   const isMeaning = containsJapanese(word);
   const params = isMeaning ? { meaning: word } : { headword: word };

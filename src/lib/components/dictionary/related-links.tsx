@@ -1,6 +1,8 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { getGroupTitle } from "@/src/lib/components/source-labels";
 import type { DictionaryEntry } from "@/src/lib/content/dictionary/dictionary-entry";
+import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { findWord, getLevelWords, GROUP_SIZE, type Word } from "@/src/lib/content/words";
 import { IconTile } from "../icon-tile";
 import { ListCard } from "../list-cell";
@@ -11,8 +13,7 @@ type Props = { entry: DictionaryEntry };
 
 function createCardLink(word: Word) {
   const index = getLevelWords(word.level).indexOf(word) % GROUP_SIZE;
-  const params = { scope: "level", id: `${word.level}-${word.groupNo}`, index };
-  return { pathname: "/study", params };
+  return createSourceLink("/study", "level", `${word.level}-${word.groupNo}`, index);
 }
 
 /** Links to the headword's study card and synonym sets, where it has them. */
@@ -27,7 +28,7 @@ export function RelatedLinks({ entry: { toeicWordId = "", synonymSets = [] } }: 
       <ListCard>
         {word && (
           <ListRow
-            title={t("common.groupTitle", { level: word.level, groupNo: word.groupNo })}
+            title={getGroupTitle(t, word)}
             subtitle={t("dictionary.entry.toeicGroup")}
             leading={<IconTile icon="school-outline" />}
             hasChevron

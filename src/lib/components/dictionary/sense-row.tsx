@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { DictionaryEntry, Sense } from "@/src/lib/content/dictionary/dictionary-entry";
 import { convertSenseToItem } from "@/src/lib/content/dictionary/entry-senses";
-import { containsJapanese } from "@/src/lib/content/dictionary/search-key";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { AppText } from "../app-text";
 import { Card } from "../card";

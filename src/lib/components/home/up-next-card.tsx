@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { getGroupTitle } from "@/src/lib/components/source-labels";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useNextGroup } from "@/src/lib/hooks/use-next-group";
@@ -37,7 +38,7 @@ export function UpNextCard() {
             {t("home.upNext")}
           </AppText>
           <AppText variant={width < NARROW_SCREEN_WIDTH ? "heading" : "title"} color="onBrand">
-            {t("common.groupTitle", { level: group.level, groupNo: group.groupNo })}
+            {getGroupTitle(t, group)}
           </AppText>
           <AppText variant="detail" color="onBrand">
             {details.join(" · ")}

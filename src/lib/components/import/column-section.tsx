@@ -16,7 +16,8 @@ import {
   setFirstRowAsHeader,
 } from "@/src/lib/wordbooks/import/edit-table";
 import type { ImportField } from "@/src/lib/wordbooks/import/header";
-import { TEXT_FIELDS, type WordTable } from "@/src/lib/wordbooks/import/read-table";
+import type { WordTable } from "@/src/lib/wordbooks/import/read-table";
+import { TEXT_FIELDS } from "@/src/lib/wordbooks/text-fields";
 
 type Props = {
   table: WordTable;

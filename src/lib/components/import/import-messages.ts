@@ -1,21 +1,13 @@
 import type { TFunction } from "i18next";
 
-import {
-  MAX_EXAMPLE_LENGTH,
-  MAX_HEADWORD_LENGTH,
-  MAX_MEANING_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_SOURCE_ID_LENGTH,
-} from "@/protocol/limits";
+import { MAX_SOURCE_ID_LENGTH } from "@/protocol/limits";
 import type { RowError } from "@/src/lib/wordbooks/import/convert-rows";
 import type { ImportField } from "@/src/lib/wordbooks/import/header";
 import { type FileError, MAX_FILE_BYTES } from "@/src/lib/wordbooks/import/read-file";
+import { MAX_TEXT_LENGTHS } from "@/src/lib/wordbooks/text-fields";
 
 const MAX_LENGTHS: Partial<Record<ImportField, number>> = {
-  headword: MAX_HEADWORD_LENGTH,
-  meaning: MAX_MEANING_LENGTH,
-  example: MAX_EXAMPLE_LENGTH,
-  note: MAX_NOTE_LENGTH,
+  ...MAX_TEXT_LENGTHS,
   sourceId: MAX_SOURCE_ID_LENGTH,
 };
 

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { getLastScoreLabel, getGroupTitle } from "@/src/lib/components/source-labels";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import type { WordGroup } from "@/src/lib/content/words";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
@@ -19,8 +20,8 @@ export function GroupRow({ group, isUpNext }: Props) {
   const router = useRouter();
   const hasLargeText = useHasLargeText();
   const percent = useAppSelector((state) => selectLastScore(state, "level", group.id));
-  const title = t("common.groupTitle", { level: group.level, groupNo: group.groupNo });
-  const score = percent === undefined ? t("quiz.notTested") : t("quiz.lastScore", { percent });
+  const title = getGroupTitle(t, group);
+  const score = getLastScoreLabel(t, percent);
   const headwords = group.words.slice(0, PREVIEW_WORD_COUNT).map((word) => word.headword);
 
   return (

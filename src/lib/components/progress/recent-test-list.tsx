@@ -6,6 +6,7 @@ import { ListCard } from "@/src/lib/components/list-cell";
 import { ListRow } from "@/src/lib/components/list-row";
 import { ScoreRing } from "@/src/lib/components/score-ring";
 import { Section } from "@/src/lib/components/section";
+import { getGroupTitle } from "@/src/lib/components/source-labels";
 import { findGroup } from "@/src/lib/content/words";
 import { useTimeFormat } from "@/src/lib/hooks/use-time-format";
 import { getScorePercent } from "@/src/lib/quiz/grade-answer";
@@ -16,7 +17,7 @@ import { selectRecentTests } from "@/src/lib/store/progress-selectors";
 function getTestTitle(t: TFunction, { scope, scopeId, title }: TestRecord): string {
   if (scope === "review") return t("progress.tests.review");
   const group = scope === "level" ? findGroup(scopeId) : undefined;
-  return group ? t("common.groupTitle", { level: group.level, groupNo: group.groupNo }) : title;
+  return group ? getGroupTitle(t, group) : title;
 }
 
 export function RecentTestList() {

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getGroupTitle } from "@/src/lib/components/source-labels";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useAddToWordbook } from "@/src/lib/contexts/add-to-wordbook-context";
 import { useGoBack } from "@/src/lib/hooks/use-go-back";
@@ -95,7 +96,7 @@ function PerfectActions({ source }: Pick<Props, "source">) {
       {hasNextGroup && (
         <Button
           label={t("quiz.result.studyNext", {
-            title: t("common.groupTitle", { level: nextGroup.level, groupNo: nextGroup.groupNo }),
+            title: getGroupTitle(t, nextGroup),
           })}
           onPress={() => router.replace(createSourceLink("/study", "level", nextGroup.id))}
         />

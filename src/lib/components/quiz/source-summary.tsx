@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { getLastScoreLabel } from "@/src/lib/components/source-labels";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectLastScore } from "@/src/lib/store/progress-selectors";
@@ -13,7 +14,7 @@ export function SourceSummary({ source: { scope, scopeId, title, items } }: Prop
   const { t } = useTranslation();
   const percent = useAppSelector((state) => selectLastScore(state, scope, scopeId));
   const wordCount = t("common.wordCount", { count: items.length });
-  const score = percent === undefined ? t("quiz.notTested") : t("quiz.lastScore", { percent });
+  const score = getLastScoreLabel(t, percent);
   const isReview = scope === "review";
 
   return (

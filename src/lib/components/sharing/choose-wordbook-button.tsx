@@ -1,13 +1,10 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/lib/components/button";
-import { Sheet } from "@/src/lib/components/sheet";
-import { WordbookRow } from "@/src/lib/components/wordbooks/wordbook-row";
+import { WordbookChoiceSheet } from "@/src/lib/components/wordbooks/wordbook-choice-sheet";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectWordbooks } from "@/src/lib/store/wordbook-selectors";
-import { SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { isWordbookActionAllowed } from "@/src/lib/wordbooks/wordbook";
 
 /** Leads to the access settings of one of the user's own wordbooks, if there are any. */
@@ -34,21 +31,13 @@ export function ChooseWordbookButton() {
         label={title}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <View style={styles.rows}>
-          {wordbooks.map((wordbook) => (
-            <WordbookRow
-              key={wordbook.id}
-              wordbook={wordbook}
-              onPress={() => openAccessSettings(wordbook.id)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <WordbookChoiceSheet
+        isOpen={isOpen}
+        title={title}
+        wordbooks={wordbooks}
+        onSelect={openAccessSettings}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -SCREEN_MARGIN },
-});

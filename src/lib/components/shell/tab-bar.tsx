@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/src/lib/contexts/theme-context";
-import { useKeyboardVisible } from "@/src/lib/hooks/use-keyboard-visible";
+import { useIsKeyboardVisible } from "@/src/lib/hooks/use-is-keyboard-visible";
 import { AppText } from "../app-text";
 import { Icon } from "../icon";
 import { Touchable } from "../touchable";
@@ -17,7 +17,7 @@ export const TABS = [
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isKeyboardVisible = useKeyboardVisible();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   if (isKeyboardVisible) return null;
 

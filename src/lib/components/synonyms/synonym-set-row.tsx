@@ -1,6 +1,8 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { getLastScoreLabel } from "@/src/lib/components/source-labels";
 import type { PopulatedSynonymSet } from "@/src/lib/content/synonyms";
+import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectLastScore } from "@/src/lib/store/progress-selectors";
 import { ListRow } from "../list-row";
@@ -11,9 +13,10 @@ type Props = { set: PopulatedSynonymSet };
 export function SynonymSetRow({ set }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const percent = useAppSelector((state) => selectLastScore(state, "synonym", set.id));
   const headwords = set.items.map((item) => item.headword).join(", ");
-  const score = percent === undefined ? t("quiz.notTested") : t("quiz.lastScore", { percent });
+  const score = getLastScoreLabel(t, percent);
 
   return (
     <ListRow
@@ -22,7 +25,7 @@ export function SynonymSetRow({ set }: Props) {
       subtitleLineCount={2}
       accessibilityLabel={`${set.title}, ${headwords}, ${score}`}
       leading={<ScoreRing percent={percent} />}
-      hasChevron
+      hasChevron={!hasLargeText}
       onPress={() => router.navigate(`/synonyms/${set.id}`)}
     />
   );

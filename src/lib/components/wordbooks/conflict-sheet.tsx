@@ -5,6 +5,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
 import { Sheet } from "@/src/lib/components/sheet";
+import { TEXT_FIELDS } from "@/src/lib/wordbooks/text-fields";
 import {
   findMemberName,
   isWordbookActionAllowed,
@@ -12,7 +13,6 @@ import {
   type Wordbook,
 } from "@/src/lib/wordbooks/wordbook";
 import { ChangeCard } from "./change-card";
-import { ENTRY_FIELDS } from "./entry-draft";
 import { useEntryActions } from "./use-entry-actions";
 import { useMemberNames } from "./use-member-names";
 
@@ -64,7 +64,7 @@ export function ConflictSheet({ wordbook, entry, isOpen, onClose }: Props) {
 
 /** One "old → new" line for each changed field, or the meaning when no field differs. */
 function TextChanges({ previousText, text }: { previousText: EntryText; text: EntryText }) {
-  const fields = ENTRY_FIELDS.filter((field) => previousText[field] !== text[field]);
+  const fields = TEXT_FIELDS.filter((field) => previousText[field] !== text[field]);
   if (fields.length === 0) return <AppText variant="label">{text.meaning}</AppText>;
 
   return fields.map((field) => (

@@ -12,14 +12,9 @@ import { addEntry, editEntry } from "@/src/lib/store/entry-thunks";
 import { useAppSelector, useAppStore } from "@/src/lib/store/hooks";
 import { selectCanEditEntries, selectWordbook } from "@/src/lib/store/wordbook-selectors";
 import { saveDraftToRecovery } from "@/src/lib/sync/recovery";
+import { TEXT_FIELDS } from "@/src/lib/wordbooks/text-fields";
 import { getBaseVersion, type Entry, type Wordbook } from "@/src/lib/wordbooks/wordbook";
-import {
-  createDraft,
-  ENTRY_FIELDS,
-  getDraftErrors,
-  isDraftChanged,
-  type EntryField,
-} from "./entry-draft";
+import { createDraft, getDraftErrors, isDraftChanged, type EntryField } from "./entry-draft";
 import { EntryFields, type EntryFieldsHandle } from "./entry-fields";
 import { LockedEditorScreen } from "./locked-editor-screen";
 import { getAdditionMessage, getRefusalMessage, type RefusalStatus } from "./wordbook-messages";
@@ -67,7 +62,7 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
   async function saveDraft(): Promise<boolean> {
     setIsSubmitted(true);
     const errors = getDraftErrors(t, draft, true);
-    const invalidField = ENTRY_FIELDS.find((field) => errors[field]);
+    const invalidField = TEXT_FIELDS.find((field) => errors[field]);
     if (invalidField) {
       fieldsRef.current?.focusField(invalidField);
       return false;

@@ -7,6 +7,7 @@ import { ButtonRow } from "@/src/lib/components/button-row";
 import { IconTile } from "@/src/lib/components/icon-tile";
 import { ListRow } from "@/src/lib/components/list-row";
 import { Sheet } from "@/src/lib/components/sheet";
+import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useAddToWordbook } from "@/src/lib/contexts/add-to-wordbook-context";
 import { SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { convertEntryToItem } from "@/src/lib/wordbooks/entry-item";
@@ -57,7 +58,7 @@ export function EntrySheet({ wordbook, entries, entry, isOpen, onShowConflict, o
           title={t("wordbooks.entry.study")}
           leading={<IconTile icon="cards-outline" size={36} />}
           onPress={createClosingHandler(() =>
-            router.navigate(`/study?scope=wordbook&id=${wordbook.id}&index=${index}`),
+            router.navigate(createSourceLink("/study", "wordbook", wordbook.id, index)),
           )}
         />
         <ListRow

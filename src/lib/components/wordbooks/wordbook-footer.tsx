@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
+import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 
 /** Below this window width, the three buttons fit on one line only without icons. */
@@ -24,7 +25,7 @@ export function WordbookFooter({ wordbook }: Props) {
           variant="surface"
           icon={hasIcons ? "headphones" : undefined}
           label={t("common.readAloud")}
-          onPress={() => router.navigate(`/player?scope=wordbook&id=${id}`)}
+          onPress={() => router.navigate(createSourceLink("/player", "wordbook", id))}
         />
       )}
       {isWordbookActionAllowed(wordbook, "set_grants") && (
@@ -38,7 +39,7 @@ export function WordbookFooter({ wordbook }: Props) {
       {hasEntries && (
         <Button
           label={t("common.test")}
-          onPress={() => router.navigate(`/test/setup?scope=wordbook&id=${id}`)}
+          onPress={() => router.navigate(createSourceLink("/test/setup", "wordbook", id))}
         />
       )}
     </ButtonRow>

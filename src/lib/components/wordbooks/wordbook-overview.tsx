@@ -5,6 +5,7 @@ import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
 import { OfflineBanner } from "@/src/lib/components/sharing/offline-banner";
+import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useAddToWordbook } from "@/src/lib/contexts/add-to-wordbook-context";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { selectIsSignedIn } from "@/src/lib/store/session-slice";
@@ -64,7 +65,7 @@ export function WordbookOverview({ wordbook, entries, onShowConflict, onSearch }
             variant="surface"
             icon="cards-outline"
             label={t("wordbooks.detail.study")}
-            onPress={() => router.navigate(`/study?scope=wordbook&id=${wordbook.id}&index=0`)}
+            onPress={() => router.navigate(createSourceLink("/study", "wordbook", wordbook.id))}
           />
           <Button
             isCompact

@@ -1,7 +1,8 @@
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { StudyItem } from "../study-item";
 import { findWord } from "../words";
 import type { DictionaryEntry, DictionaryLanguage, Sense } from "./dictionary-entry";
-import { containsJapanese, createSearchKey } from "./search-key";
+import { createSearchKey } from "./search-key";
 
 /** Returns the senses in `language`, or those of the other language if the entry has none. */
 export function getSenses(entry: DictionaryEntry, language: DictionaryLanguage): Sense[] {

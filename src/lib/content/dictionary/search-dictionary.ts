@@ -1,7 +1,8 @@
 import { uniqBy } from "es-toolkit";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { DictionaryService, SqlValue } from "@/src/lib/services/dictionary";
 import type { DictionaryEntry } from "./dictionary-entry";
-import { containsJapanese, createSearchKey } from "./search-key";
+import { createSearchKey } from "./search-key";
 
 export const MAX_RESULT_COUNT = 30;
 

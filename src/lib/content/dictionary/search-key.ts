@@ -18,7 +18,3 @@ export function createSearchKey(text: string): string {
     .replace(/[\s\-‐–−]+/g, " ")
     .trim();
 }
-
-export function containsJapanese(text: string): boolean {
-  return /[ぁ-ヿ㐀-鿿々]/.test(text);
-}

@@ -1,6 +1,6 @@
 import { maxBy, meanBy, range } from "es-toolkit";
 
-import { containsJapanese } from "@/src/lib/quiz/normalize-text";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import type { ColumnMapping, ImportField } from "./header";
 import type { TableRow } from "./split-rows";
 

@@ -1,7 +1,8 @@
 import { dropWhile, isEqual } from "es-toolkit";
 
-import { containsJapanese } from "@/src/lib/quiz/normalize-text";
+import { containsJapanese } from "@/src/lib/content/contains-japanese";
 import { unescapeFormula } from "@/src/lib/wordbooks/export/formula-escape";
+import { TEXT_FIELDS } from "@/src/lib/wordbooks/text-fields";
 import { convertAnkiField, readDirectives } from "./directives";
 import { guessColumns } from "./guess-columns";
 import { type ColumnMapping, findHeaderIndex, type ImportField, mapHeader } from "./header";
@@ -17,7 +18,6 @@ export type WordTable = {
 
 const MAX_COLUMN_COUNT = 50;
 export const REQUIRED_FIELDS: ImportField[] = ["headword", "meaning"];
-export const TEXT_FIELDS = ["headword", "meaning", "example", "note"] as const;
 
 function isTitle({ cells: [first = "", ...others] }: TableRow): boolean {
   const isPhrase = containsJapanese(first) || /\d|^[A-Z]\S* /.test(first);

@@ -1,5 +1,5 @@
 import { useKeyboardHeight } from "./use-keyboard-height";
 
-export function useKeyboardVisible(): boolean {
+export function useIsKeyboardVisible(): boolean {
   return useKeyboardHeight() > 0;
 }
