@@ -5,6 +5,7 @@ import { addFriend } from "@/src/lib/sync/friends";
 import { setGrant } from "@/src/lib/sync/grants";
 import { signIn } from "@/src/lib/sync/sign-in";
 import { uploadWordbook } from "@/src/lib/sync/upload-wordbook";
+import { getButton } from "@/test/support/browser/locators";
 import { setUpDevices } from "@/test/support/browser/set-up-devices";
 import {
   createOtherUser,
@@ -20,10 +21,6 @@ const { openDevice, getHarness } = setUpDevices();
 /** Screens below the top of the stack stay in the document, hidden. */
 function getText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
 }
 
 function pressButton(page: Page, name: string) {

@@ -2,6 +2,7 @@ import { findGroup } from "@/src/lib/content/words";
 import { addEntry } from "@/src/lib/store/entry-thunks";
 import { updateSettings } from "@/src/lib/store/settings-slice";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
+import { getButton } from "@/test/support/browser/locators";
 import { setUpDevices } from "@/test/support/browser/set-up-devices";
 
 const { openDevice } = setUpDevices();
@@ -10,8 +11,6 @@ const SETUP_ROUTE = "/test/setup?scope=level&id=500-1";
 
 const seedSettings = (settings) => (store) =>
   store.dispatch(updateSettings({ hasChosenTarget: true, testOrder: "sequential", ...settings }));
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 const advanceTest = (page) => page.getByRole("button", { name: /^(Next|See result)$/ }).click();
 

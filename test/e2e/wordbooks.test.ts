@@ -1,12 +1,9 @@
 import type { Page } from "playwright-core";
+import { getButton } from "@/test/support/browser/locators";
 import { setUpDevices } from "@/test/support/browser/set-up-devices";
 import { SAMPLE_TEXTS, seedWordbook } from "@/test/support/seed-wordbooks";
 
 const { openDevice } = setUpDevices();
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function getRowCenter(page: Page, headword: string) {
   const box = await getButton(page, `Reorder ${headword}`).boundingBox();

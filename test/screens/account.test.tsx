@@ -4,7 +4,7 @@ import { sendMagicLink, signIn } from "@/src/lib/sync/sign-in";
 import { createCloudApp } from "@/test/support/cloud-app";
 import { createOtherUser, SEED_PASSWORD, signUpUser } from "@/test/support/seed-accounts";
 import { seedWordbook } from "@/test/support/seed-wordbooks";
-import { fillField, pressButton } from "@/test/support/wordbook-screens";
+import { fillField, pressButton } from "@/test/support/screen-actions";
 
 const EMAIL = "yuki@example.test";
 

@@ -4,15 +4,12 @@ import { createWordbook } from "@/src/lib/store/wordbook-thunks";
 import { createFakeDictionary } from "@/test/fakes/dictionary";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
+import { pressControl } from "@/test/support/screen-actions";
 
 const realDictionary = createFakeDictionary();
 
 async function typeQuery(query) {
   await fireEvent.changeText(await screen.findByLabelText("English or Japanese"), query);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 function renderWithDictionary(queryRows) {
@@ -63,7 +60,7 @@ test("shows results when a failed search is retried", async () => {
   );
   await typeQuery("umbrella");
 
-  await pressButton("Retry");
+  await pressControl("Retry");
 
   expect(await screen.findByText("傘")).toBeVisible();
 });
@@ -72,7 +69,7 @@ test("offers the entry editor with the word that was not found", async () => {
   await renderApp({ route: "/dictionary" });
   await typeQuery("ｕｐｓｋｉｌｌ ");
 
-  await pressButton("Add it manually");
+  await pressControl("Add it manually");
 
   expect(await screen.findByDisplayValue("upskill")).toBeVisible();
 });
@@ -81,7 +78,7 @@ test("offers the entry editor with a Japanese query as the meaning", async () =>
   await renderApp({ route: "/dictionary" });
   await typeQuery("学び直しの機会");
 
-  await pressButton("Add it manually");
+  await pressControl("Add it manually");
 
   expect(await screen.findByLabelText("Meaning")).toHaveDisplayValue("学び直しの機会");
 });
@@ -89,7 +86,7 @@ test("offers the entry editor with a Japanese query as the meaning", async () =>
 test("lists an opened entry under recent searches after a restart", async () => {
   const { services } = await renderApp({ route: "/dictionary" });
   await typeQuery("went");
-  await pressButton(/行く/);
+  await pressControl(/行く/);
 
   await screen.unmount();
   await renderApp({ route: "/dictionary", services });
@@ -102,10 +99,10 @@ test("restores cleared recent searches on Undo", async () => {
     route: "/dictionary",
     seed: (store) => store.dispatch(addRecentHeadword("budget")),
   });
-  await pressButton("Clear history");
+  await pressControl("Clear history");
   expect(screen.queryByText("budget")).toBeNull();
 
-  await pressButton("Undo");
+  await pressControl("Undo");
 
   expect(await screen.findByText("budget")).toBeVisible();
 });
@@ -117,8 +114,8 @@ test("adds the chosen sense to a wordbook", async () => {
     seed: async (store) => (wordbookId = await store.dispatch(createWordbook("Weak"))),
   });
   await userEvent.press(await screen.findByRole("radio", { name: "予約する" }));
-  await pressButton("Add to wordbook");
-  await pressButton(/Weak/);
+  await pressControl("Add to wordbook");
+  await pressControl(/Weak/);
   await screen.findByText(/Added/);
 
   await screen.unmount();
@@ -130,7 +127,7 @@ test("adds the chosen sense to a wordbook", async () => {
 test("speaks a headword without narration in the device's English voice", async () => {
   const { services } = await renderApp({ route: "/dictionary/umbrella" });
 
-  await pressButton("Play umbrella");
+  await pressControl("Play umbrella");
 
   expect(services.speech.utterances).toMatchObject([{ text: "umbrella", language: "en" }]);
 });
@@ -138,7 +135,7 @@ test("speaks a headword without narration in the device's English voice", async 
 test("opens the study card of a TOEIC word", async () => {
   const app = await renderApp({ route: "/dictionary/postpone" });
 
-  await pressButton(/TOEIC word group/);
+  await pressControl(/TOEIC word group/);
 
   expect(app.getPathname()).toBe("/study");
   expect(await screen.findByRole("heading", { name: "postpone" })).toBeVisible();
@@ -147,7 +144,7 @@ test("opens the study card of a TOEIC word", async () => {
 test("opens the synonym set of a synonym", async () => {
   const app = await renderApp({ route: "/dictionary/notify" });
 
-  await pressButton(/言う・伝える/);
+  await pressControl(/言う・伝える/);
 
   expect(app.getPathname()).toBe("/synonyms/s001");
 });

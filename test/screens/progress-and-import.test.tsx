@@ -7,15 +7,12 @@ import { recordAnswer } from "@/src/lib/store/progress-thunks";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
+import { pressControl } from "@/test/support/screen-actions";
 import { seedStorage } from "@/test/support/seed-storage";
 import { createGroupSource, takeTest } from "@/test/support/study-device";
 
 const DAY_MS = 86_400_000;
 const FEE = { source: "manual", headword: "fee", meaning: "料金" };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 describe("Progress", () => {
   const group = findGroup("400-1");
@@ -29,7 +26,7 @@ describe("Progress", () => {
 
   test("leads from its empty state to the target level", async () => {
     await renderApp({ route: "/progress" });
-    await pressButton("Choose a group");
+    await pressControl("Choose a group");
 
     expect(await screen.findByText("600 – Group 1")).toBeVisible();
   });
@@ -61,8 +58,8 @@ describe("Progress", () => {
         await store.dispatch(createWordbook("Weak"));
       },
     });
-    await pressButton(`Add ${missedWord} to a wordbook`);
-    await pressButton(/Weak/);
+    await pressControl(`Add ${missedWord} to a wordbook`);
+    await pressControl(/Weak/);
 
     expect(await screen.findByText(/^Added to .*Weak/)).toBeOnTheScreen();
   });
@@ -83,7 +80,7 @@ describe("Import and export", () => {
 
   async function pasteList(text) {
     await fireEvent.changeText(await screen.findByLabelText("Or paste your list"), text);
-    await pressButton("Preview");
+    await pressControl("Preview");
   }
 
   test("imports a file into a new wordbook named after it", async () => {
@@ -91,9 +88,9 @@ describe("Import and export", () => {
     const bytes = readFileSync("test/fixtures/word-lists/excel_ja_cp932.csv");
     services.files.queuePickedFile("Part 7.csv", new Uint8Array(bytes));
 
-    await pressButton("Choose a file");
-    await pressButton("Import 7 words");
-    await pressButton("Create");
+    await pressControl("Choose a file");
+    await pressControl("Import 7 words");
+    await pressControl("Create");
 
     expect(await screen.findByRole("heading", { name: "Part 7" })).toBeVisible();
     expect(await screen.findByText("postpone")).toBeVisible();
@@ -103,7 +100,7 @@ describe("Import and export", () => {
     const { services } = await renderApp({ route: "/import" });
     services.files.queuePickedFile("all.csv", new Uint8Array(6 * 2 ** 20));
 
-    await pressButton("Choose a file");
+    await pressControl("Choose a file");
 
     expect(await screen.findByText(/^This list is 6 MB, and the limit is 5 MB/)).toBeVisible();
   });
@@ -128,7 +125,7 @@ describe("Import and export", () => {
   test("previews the list again when a column changes", async () => {
     await renderApp({ route: "/import" });
     await pasteList("tax,Part 5 で頻出,税");
-    await pressButton(/^Column 3/);
+    await pressControl(/^Column 3/);
     await userEvent.press(await screen.findByRole("radio", { name: /^Meaning/ }));
 
     expect(screen.getAllByText("税").length).toBeGreaterThan(1);
@@ -155,15 +152,15 @@ describe("Import and export", () => {
   test("keeps the pasted text when the user goes back to change it", async () => {
     await renderApp({ route: "/import" });
     await pasteList("tax,税");
-    await pressButton("Change the list");
+    await pressControl("Change the list");
 
     expect(screen.getByLabelText("Or paste your list")).toHaveDisplayValue("tax,税");
   });
 
   test("exports a wordbook through the share sheet", async () => {
     const { services } = await renderWithWordbook((wordbookId) => `/wordbook/${wordbookId}`);
-    await pressButton("Menu");
-    await pressButton(/Export as CSV/);
+    await pressControl("Menu");
+    await pressControl(/Export as CSV/);
 
     expect(services.files.sharedFiles).toEqual([
       {

@@ -16,7 +16,7 @@ const ENTRIES = [
 
 const waitForTapGuard = () => act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
 
-async function pressControl(name, role = "button") {
+async function pressAfterTapGuard(name, role = "button") {
   const control = await screen.findByRole(role, { name });
   await waitForTapGuard();
   await userEvent.press(control);
@@ -35,27 +35,27 @@ async function openWordbookSetup({ entries = ENTRIES, testType = 1 } = {}) {
 
 async function startWordbookTest(options) {
   const { services } = await openWordbookSetup(options);
-  await pressControl("Start");
+  await pressAfterTapGuard("Start");
   return services;
 }
 
 async function typeAnswer(text) {
   await waitForTapGuard();
   await userEvent.paste(await screen.findByLabelText("Your answer"), text);
-  await pressControl("Check");
+  await pressAfterTapGuard("Check");
 }
 
 async function finishWithOneMiss() {
   await startWordbookTest();
   for (const name of ["tenant", "Next", "invoice", "Next", "tenant", "See result"]) {
-    await pressControl(name);
+    await pressAfterTapGuard(name);
   }
 }
 
 describe("setup", () => {
   test("remembers the last choices after a restart", async () => {
     const { services } = await renderApp({ route: GROUP_ROUTE });
-    await pressControl("6", "radio");
+    await pressAfterTapGuard("6", "radio");
     await screen.unmount();
 
     await renderApp({ route: GROUP_ROUTE, services });
@@ -66,7 +66,7 @@ describe("setup", () => {
   test("hides the number of choices for the typing test", async () => {
     await renderApp({ route: GROUP_ROUTE });
 
-    await pressControl(/Type the English word/, "radio");
+    await pressAfterTapGuard(/Type the English word/, "radio");
 
     expect(screen.queryByText("Number of choices")).toBeNull();
   });
@@ -86,8 +86,8 @@ describe("setup", () => {
     }));
     await openWordbookSetup({ entries });
 
-    await pressControl("10", "radio");
-    await pressControl("Start");
+    await pressAfterTapGuard("10", "radio");
+    await pressAfterTapGuard("Start");
 
     expect(await screen.findByText("1 / 10")).toBeVisible();
   });
@@ -103,7 +103,7 @@ describe("run", () => {
   test("a wrong pick shows its meaning, the right answer and its example", async () => {
     await startWordbookTest();
 
-    await pressControl("tenant");
+    await pressAfterTapGuard("tenant");
 
     expect(screen.getByLabelText("tenant, 入居者, Incorrect")).toBeVisible();
     expect(screen.getByLabelText("budget, Correct")).toBeVisible();
@@ -113,7 +113,7 @@ describe("run", () => {
   test("an answer plays haptic feedback", async () => {
     const { haptics } = await startWordbookTest();
 
-    await pressControl("budget");
+    await pressAfterTapGuard("budget");
 
     expect(haptics.playedFeedback).toEqual(["success"]);
   });
@@ -137,7 +137,7 @@ describe("run", () => {
     await startWordbookTest({ testType: 3 });
 
     await typeAnswer("budget");
-    await pressControl("Next");
+    await pressAfterTapGuard("Next");
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("");
   });
@@ -145,8 +145,8 @@ describe("run", () => {
   test("closing asks first and can be cancelled", async () => {
     await startWordbookTest();
 
-    await pressControl("Close");
-    await pressControl("Keep going");
+    await pressAfterTapGuard("Close");
+    await pressAfterTapGuard("Keep going");
 
     expect(screen.getByText("1 / 3")).toBeVisible();
   });
@@ -154,8 +154,8 @@ describe("run", () => {
   test("a confirmed quit returns to the previous screen", async () => {
     await startWordbookTest();
 
-    await pressControl("Close");
-    await pressControl("Quit");
+    await pressAfterTapGuard("Close");
+    await pressAfterTapGuard("Quit");
 
     expect(await screen.findByText("Up next")).toBeVisible();
   });
@@ -172,7 +172,7 @@ describe("result", () => {
   test("Retry missed asks one missed word with choices from the whole wordbook", async () => {
     await finishWithOneMiss();
 
-    await pressControl("Retry missed");
+    await pressAfterTapGuard("Retry missed");
 
     expect(screen.getByText("1 / 1")).toBeVisible();
     expect(screen.getAllByTestId("answer-option")).toHaveLength(3);

@@ -13,7 +13,7 @@ import {
   getListedHeadwords,
   pressButton,
   pressRow,
-} from "@/test/support/wordbook-screens";
+} from "@/test/support/screen-actions";
 
 async function createSharedWordbook(role: Role) {
   const system = createFakeSystem();

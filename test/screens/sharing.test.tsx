@@ -4,7 +4,7 @@ import { backUpAll } from "@/src/lib/sync/transfer";
 import { createCloudApp } from "@/test/support/cloud-app";
 import { createOtherUser, SEED_PASSWORD, signUpUser } from "@/test/support/seed-accounts";
 import { seedSharedWordbook, seedWordbook } from "@/test/support/seed-wordbooks";
-import { fillField, pressButton } from "@/test/support/wordbook-screens";
+import { fillField, pressButton } from "@/test/support/screen-actions";
 
 const CLOUD_ROUTES = ["/friends", "/shared-storage", "/transfer"];
 

@@ -4,16 +4,13 @@ import { updateSettings } from "@/src/lib/store/settings-slice";
 import { createFakeAudio } from "@/test/fakes/audio";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
+import { pressControl } from "@/test/support/screen-actions";
 import { seedStudyHistory } from "@/test/support/seed-study-history";
 
 const CARD_ROUTE = "/study?scope=level&id=600-1";
 const [firstWord, secondWord] = findGroup("600-1").words;
 
 const seedSettings = (settings) => (store) => store.dispatch(updateSettings(settings));
-
-async function pressControl(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 describe("first launch", () => {
   test("opens the first card of the chosen target", async () => {

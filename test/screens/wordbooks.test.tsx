@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { EntryText } from "@/protocol/entries";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
@@ -9,7 +9,7 @@ import {
   getListedHeadwords,
   pressButton,
   pressRow,
-} from "@/test/support/wordbook-screens";
+} from "@/test/support/screen-actions";
 
 const EMPTY_MESSAGE = "No wordbooks yet — add words from study cards or the dictionary.";
 
@@ -100,6 +100,53 @@ describe("wordbook detail", () => {
     await fillField("Word, meaning or note", query);
 
     expect(getListedHeadwords()).toEqual(headwords);
+  });
+
+  test("Study cards opens the first entry's card", async () => {
+    await openWordbook();
+    await pressButton("Study cards");
+
+    expect(await screen.findByRole("heading", { name: "reimburse" })).toBeOnTheScreen();
+  });
+
+  test("Study from this word opens that entry's card", async () => {
+    await openWordbook();
+    await pressRow("itinerary");
+    await pressRow("Study from this word");
+
+    expect(await screen.findByText("3 / 4")).toBeOnTheScreen();
+  });
+
+  test("Read aloud speaks the first entry", async () => {
+    const { services } = await openWordbook();
+    await pressButton("Read aloud");
+
+    await waitFor(() => expect(services.speech.utterances[0]?.text).toBe("reimburse"));
+  });
+
+  test("Test opens the setup for its words", async () => {
+    await openWordbook();
+    await pressButton("Test");
+
+    expect(await screen.findByText(/^4 words · Not tested/)).toBeOnTheScreen();
+  });
+
+  test("Share shows the steps to share it", async () => {
+    await openWordbook();
+    await pressButton("Share");
+
+    expect(await screen.findByText("1. Sign in")).toBeOnTheScreen();
+  });
+
+  test("Import words adds to this wordbook", async () => {
+    await openWordbook();
+    await pressButton("Menu");
+    await pressRow("Import words");
+    await fillField("Or paste your list", "fee,料金");
+    await pressButton("Preview");
+    await pressButton("Import 1 word");
+
+    expect(await screen.findByText("5 words")).toBeOnTheScreen();
   });
 
   test("returns a deleted entry to its position on Undo", async () => {

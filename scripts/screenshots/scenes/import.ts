@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import type { Scene, SceneContext } from "../scene";
+import { createScene, type Step } from "../scene-steps";
 
 const EXCEL_FILE = readFileSync("test/fixtures/word-lists/excel_ja_utf8_bom.csv");
 const MIXED_LIST = "invoice,請求書\nbudget\nInvoice,送り状\nfare,運賃\n,予算";
@@ -24,30 +25,28 @@ async function showRows({ page }: SceneContext, index: number) {
   await page.getByRole("radiogroup").evaluate((group) => group.scrollIntoView());
 }
 
-function createScene(name: string, ...steps: ((context: SceneContext) => unknown)[]): Scene {
-  return {
-    name,
-    route: "/import",
-    async interact(context) {
-      for (const runStep of steps) await runStep(context);
-    },
-  };
+function createImportScene(name: string, ...steps: Step[]): Scene {
+  return createScene(name, "/import", undefined, ...steps);
 }
 
 const chooseExcelFile = (context: SceneContext) => chooseFile(context, "Part 7.csv", EXCEL_FILE);
 const pasteMixedList = (context: SceneContext) => pasteText(context, MIXED_LIST);
 
 export const scenes: Scene[] = [
-  createScene("source"),
-  createScene("file-too-large", (context) =>
+  createImportScene("source"),
+  createImportScene("file-too-large", (context) =>
     chooseFile(context, "all.csv", Buffer.alloc(6_500_000, "a,b\n")),
   ),
-  createScene("preview", chooseExcelFile),
-  createScene("preview-rows", chooseExcelFile, (context) => showRows(context, 0)),
-  createScene("column", chooseExcelFile, ({ page }) => page.getByText("Part 7 で頻出").click()),
-  createScene("name", chooseExcelFile, ({ page, t }) =>
+  createImportScene("preview", chooseExcelFile),
+  createImportScene("preview-rows", chooseExcelFile, (context) => showRows(context, 0)),
+  createImportScene("column", chooseExcelFile, ({ page }) =>
+    page.getByText("Part 7 で頻出").click(),
+  ),
+  createImportScene("name", chooseExcelFile, ({ page, t }) =>
     page.getByRole("button", { name: t("importExport.submit", { count: 7 }) }).click(),
   ),
-  createScene("refused", pasteMixedList, (context) => showRows(context, 2)),
-  createScene("over-limit", (context) => chooseFile(context, "all.csv", Buffer.from(LONG_LIST))),
+  createImportScene("refused", pasteMixedList, (context) => showRows(context, 2)),
+  createImportScene("over-limit", (context) =>
+    chooseFile(context, "all.csv", Buffer.from(LONG_LIST)),
+  ),
 ];

@@ -1,7 +1,9 @@
 import { findGroup } from "@/src/lib/content/words";
 import { updateSettings, type Settings } from "@/src/lib/store/settings-slice";
+import { getButton } from "@/test/support/browser/locators";
 import { seedStudyHistory } from "@/test/support/seed-study-history";
 import type { Scene, SceneContext } from "../scene";
+import { pressButton } from "../scene-steps";
 
 const GROUP_ID = "600-3";
 const route = `/test/setup?scope=level&id=${GROUP_ID}`;
@@ -14,28 +16,22 @@ function seedOptions(options: Partial<Settings>): Scene["seed"] {
   };
 }
 
-function pressButton({ page }: SceneContext, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-function startTest(context: SceneContext) {
-  return pressButton(context, context.t("quiz.setup.start"));
-}
+const startTest = pressButton("quiz.setup.start");
 
 async function typeAnswer(context: SceneContext, text: string) {
   await context.page.getByRole("textbox").fill(text);
-  await pressButton(context, context.t("quiz.run.check"));
+  await pressButton("quiz.run.check")(context);
 }
 
 async function finishTest(context: SceneContext, missedIndexes: number[]) {
-  const { t } = context;
+  const { page, t } = context;
   await startTest(context);
   for (const [index, headword] of headwords.entries()) {
-    await pressButton(context, missedIndexes.includes(index) ? t("quiz.run.skip") : headword);
-    await pressButton(
-      context,
+    await getButton(page, missedIndexes.includes(index) ? t("quiz.run.skip") : headword).click();
+    await getButton(
+      page,
       t(index < headwords.length - 1 ? "quiz.run.next" : "quiz.run.seeResult"),
-    );
+    ).click();
   }
 }
 
@@ -44,7 +40,7 @@ export const scenes: Scene[] = [
   {
     name: "setup-help",
     route,
-    interact: (context) => pressButton(context, context.t("common.helpTitle")),
+    interact: pressButton("common.helpTitle"),
   },
   {
     name: "question-meaning",
@@ -88,7 +84,7 @@ export const scenes: Scene[] = [
     route,
     interact: async (context) => {
       await startTest(context);
-      await pressButton(context, context.t("common.close"));
+      await pressButton("common.close")(context);
     },
   },
   {

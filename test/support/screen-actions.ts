@@ -1,8 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
+/** Presses the only control with `name`, as a touch does: a disabled or blocked one ignores it. */
+export async function pressControl(name: string | RegExp, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses the last button with `name`, since a sheet or dialog renders after the screen below it. */
 export async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole("button", { name });
-  // A sheet or dialog renders after the screen below it.
   await fireEvent.press(buttons[buttons.length - 1]!);
 }
 
