@@ -83,6 +83,7 @@ export default function createAppConfig(): ExpoConfig {
         },
       ],
     ],
+    experiments: { reactCompiler: true },
     extra: { apiUrl: getApiUrl(isDevelopment) },
   });
 }

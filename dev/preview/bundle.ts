@@ -7,7 +7,9 @@ export function getBundlePath(mode: BundleMode) {
   const parameters = new URLSearchParams({
     platform: "web",
     dev: String(mode === "development"),
+    // Expo adds these two from the app config to the bundle URLs that it gives to phones.
     "transform.routerRoot": "src/app",
+    "transform.reactCompiler": "true",
   });
   return `/dev/preview-entry.bundle?${parameters}`;
 }

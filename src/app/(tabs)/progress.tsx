@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/lib/components/button";
@@ -34,6 +35,8 @@ function ProgressFigures() {
   const today = useToday();
   const streak = useAppSelector((state) => selectStreak(state, today));
   const weeks = useAppSelector((state) => selectRecentWeeks(state, today));
+  // The lists below the first screenful render after the first paint.
+  const areListsShown = useDeferredValue(true, false);
 
   return (
     <>
@@ -41,8 +44,8 @@ function ProgressFigures() {
       <TotalsCard />
       <ActivityChart weeks={weeks} />
       <LevelProgressList />
-      <MissedWordList />
-      <RecentTestList />
+      {areListsShown && <MissedWordList />}
+      {areListsShown && <RecentTestList />}
     </>
   );
 }

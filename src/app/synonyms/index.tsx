@@ -1,12 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { ListCell } from "@/src/lib/components/list-cell";
-import { LIST_CONTENT_STYLE, Screen } from "@/src/lib/components/screen";
+import { Screen } from "@/src/lib/components/screen";
 import { SearchField } from "@/src/lib/components/search-field";
+import { SearchResultList } from "@/src/lib/components/search-result-list";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
 import { SynonymSetRow } from "@/src/lib/components/synonyms/synonym-set-row";
 import { searchSynonymSets } from "@/src/lib/content/search-synonyms";
@@ -54,13 +54,10 @@ export default function SynonymSetsRoute() {
           </EmptyState>
         </ScrollView>
       ) : (
-        <FlashList
-          key={isSearching ? "search" : category}
+        <SearchResultList
+          searchKey={`${category}/${query}`}
           data={sets}
           keyExtractor={(set) => set.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={LIST_CONTENT_STYLE}
           renderItem={({ item, index }) => (
             <ListCell isFirst={index === 0} isLast={index === sets.length - 1}>
               <SynonymSetRow set={item} />

@@ -1,11 +1,13 @@
 import { groupBy } from "es-toolkit";
 import { z } from "zod";
 
+import { savedTextSchema } from "@/protocol/entries";
 import {
   createEmptyProgress,
   mergeAllProgress,
   type Progress,
   progressSchema,
+  reviewScheduleSchema,
   splitProgress,
 } from "@/protocol/progress";
 import type { Lock } from "@/src/lib/persistence/lock";
@@ -22,6 +24,13 @@ import { partitionTestRecords } from "./test-records";
 type SegmentKind = "journal" | "snapshot" | "history";
 
 export const COMPACTION_THRESHOLD = 200;
+
+/** Start-up reads every schedule, so it skips the input limits that their text has already met. */
+const segmentSchema = progressSchema.extend({
+  schedules: z.array(
+    reviewScheduleSchema.extend({ id: z.string(), word: savedTextSchema.omit({ note: true }) }),
+  ),
+});
 
 function getOwnerKey(partitionId: string): string {
   return `progress/${partitionId}/owner`;
@@ -81,7 +90,7 @@ export function createProgressStorage(
   async function readSegments(accountId: string | undefined, kinds: SegmentKind[]) {
     const { partitionId, keys } = await openPartitions(accountId);
     const segmentKeys = keys.filter((key) => kinds.some((kind) => kind === parseKey(key).kind));
-    const segments = await persistence.readValues(segmentKeys, progressSchema);
+    const segments = await persistence.readValues(segmentKeys, segmentSchema);
     const progress = mergeAllProgress([...segments.values()]);
     return { partitionId, progress, readableKeys: [...segments.keys()] };
   }

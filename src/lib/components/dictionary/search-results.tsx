@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
@@ -10,7 +9,7 @@ import { AppText } from "../app-text";
 import { ErrorState } from "../error-state";
 import { ListCell } from "../list-cell";
 import { LoadingState } from "../loading-state";
-import { LIST_CONTENT_STYLE } from "../screen";
+import { SearchResultList } from "../search-result-list";
 import { MissingWord } from "./missing-word";
 import { ResultRow } from "./result-row";
 import { ScrollableBody } from "./scrollable-body";
@@ -42,14 +41,11 @@ export function SearchResults({ query }: Props) {
 
   const searchKey = normalizeQuery(text);
   return (
-    <FlashList
-      // Each search starts at the top of the list.
-      key={searchKey}
+    <SearchResultList
+      searchKey={searchKey}
       data={entries}
       keyExtractor={({ headword }) => headword}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={LIST_CONTENT_STYLE}
       renderItem={({ item, index }) => (
         <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
           <ResultRow entry={item} searchKey={searchKey} />

@@ -98,7 +98,7 @@ export function StudyDeck({ source, initialIndex }: Props) {
           <Card style={styles.card}>
             <CardToolbar source={source} />
             {item ? (
-              <WordCard key={index} item={item} isMeaningHidden={isMeaningHidden} />
+              <WordCard index={index} item={item} isMeaningHidden={isMeaningHidden} />
             ) : (
               <ScrollView contentContainerStyle={styles.finished}>
                 <EmptyState

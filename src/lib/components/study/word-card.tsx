@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState, type ComponentRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { StudyItem } from "@/src/lib/content/study-item";
@@ -13,16 +13,21 @@ import { SpeakButton } from "../speak-button";
 
 const LONG_MEANING_LENGTH = 24;
 
-type Props = { item: StudyItem; isMeaningHidden: boolean };
+type Props = { index: number; item: StudyItem; isMeaningHidden: boolean };
 
-export function WordCard({ item, isMeaningHidden }: Props) {
+/** A new `index` resets the card in place, which is faster than mounting another one. */
+export function WordCard({ index, item, isMeaningHidden }: Props) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const [isRevealed, setIsRevealed] = useState(false);
-  const isMeaningShown = !isMeaningHidden || isRevealed;
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [revealedIndex, setRevealedIndex] = useState<number>();
+  if (revealedIndex !== undefined && revealedIndex !== index) setRevealedIndex(undefined);
+  const isMeaningShown = !isMeaningHidden || revealedIndex === index;
+
+  useLayoutEffect(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }), [index]);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       <View style={styles.word}>
         {item.pos && <Badge tone="primary" label={t(`common.pos.${item.pos}`)} />}
         <HeadwordText headword={item.headword} />
@@ -49,7 +54,7 @@ export function WordCard({ item, isMeaningHidden }: Props) {
               variant="tonal"
               icon="eye-outline"
               label={t("study.card.showMeaning")}
-              onPress={() => setIsRevealed(true)}
+              onPress={() => setRevealedIndex(index)}
               style={styles.revealButton}
             />
           )}

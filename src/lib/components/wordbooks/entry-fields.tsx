@@ -17,11 +17,16 @@ type Props = {
 
 export function EntryFields({ ref, draft, errors, initialFocus, onChangeField }: Props) {
   const { t } = useTranslation();
+  // The React Compiler would cache an object literal together with the hook calls inside it.
+  const headwordRef = useRef<Input>(null);
+  const meaningRef = useRef<Input>(null);
+  const exampleRef = useRef<Input>(null);
+  const noteRef = useRef<Input>(null);
   const inputRefs = {
-    headword: useRef<Input>(null),
-    meaning: useRef<Input>(null),
-    example: useRef<Input>(null),
-    note: useRef<Input>(null),
+    headword: headwordRef,
+    meaning: meaningRef,
+    example: exampleRef,
+    note: noteRef,
   };
 
   function focusField(field: EntryField) {

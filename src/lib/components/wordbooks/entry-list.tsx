@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { EmptyWordbook } from "./empty-wordbook";
 import { DRAG_HANDLE_WIDTH, EntryRow } from "./entry-row";
 import { useEntryActions } from "./use-entry-actions";
 import { useMemberNames } from "./use-member-names";
@@ -18,10 +18,8 @@ const DRAG_AREA = { left: -SCREEN_MARGIN, width: DRAG_HANDLE_WIDTH };
 type Props = {
   wordbook: Wordbook;
   entries: Entry[];
-  /** Requires `entries` to be the whole wordbook. */
   isReorderable: boolean;
-  header?: ReactElement;
-  emptyState: ReactElement;
+  header: ReactElement;
   pullToRefresh?: { isRefreshing: boolean; onRefresh: () => void };
   onEntryPress: (entry: Entry) => void;
 };
@@ -31,16 +29,15 @@ export function EntryList({
   entries,
   isReorderable,
   header,
-  emptyState,
   pullToRefresh,
   onEntryPress,
 }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { moveEntry } = useEntryActions(wordbook.id);
-  const { accountId, getMemberName } = useMemberNames(wordbook);
+  const { getAttribution } = useMemberNames(wordbook);
   const [isDragging, setIsDragging] = useState(false);
-  const panGesture = useMemo(() => Gesture.Pan().hitSlop(DRAG_AREA), []);
+  // The list calls the builder API, but `PanGesture` names the hook API since gesture-handler 3.
+  const panGesture = useMemo(() => Gesture.Pan().hitSlop(DRAG_AREA) as unknown as PanGesture, []);
 
   const handleDragStart = useCallback(() => {
     "worklet";
@@ -50,12 +47,6 @@ export function EntryList({
     "worklet";
     scheduleOnRN(setIsDragging, false);
   }, []);
-
-  function getAttribution({ createdBy, updatedBy, hasConflict }: Entry) {
-    if (!wordbook.cloud || hasConflict || updatedBy === accountId) return undefined;
-    const name = getMemberName(updatedBy, { isInSentence: true });
-    return t(`wordbooks.entry.${createdBy === updatedBy ? "addedBy" : "editedBy"}`, { name });
-  }
 
   return (
     <ReorderableList
@@ -72,10 +63,9 @@ export function EntryList({
         />
       )}
       windowSize={3}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<EmptyWordbook wordbook={wordbook} />}
       refreshControl={
         pullToRefresh && (
           <RefreshControl

@@ -36,7 +36,6 @@ export const EntryRow = memo(function EntryRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
-  const startDrag = useReorderableDrag();
 
   return (
     <ListCell isFirst={isFirst} isLast={isLast}>
@@ -56,21 +55,29 @@ export const EntryRow = memo(function EntryRow({
           onPress={() => onPress(entry)}
         />
       </View>
-      {hasDragHandle && (
-        <Touchable
-          aria-label={t("wordbooks.entry.reorder", { word: entry.headword })}
-          delayLongPress={DRAG_DELAY_MS}
-          onLongPress={startDrag}
-          // A screen reader presses instead, and gets the move buttons of the entry's sheet.
-          onPress={() => onPress(entry)}
-          style={styles.dragHandle}
-        >
-          <Icon name="drag-vertical" size={22} color="textSecondary" />
-        </Touchable>
-      )}
+      {hasDragHandle && <DragHandle entry={entry} onPress={onPress} />}
     </ListCell>
   );
 });
+
+/** Requires a cell of `ReorderableList`. */
+function DragHandle({ entry, onPress }: Pick<Props, "entry" | "onPress">) {
+  const { t } = useTranslation();
+  const startDrag = useReorderableDrag();
+
+  return (
+    <Touchable
+      aria-label={t("wordbooks.entry.reorder", { word: entry.headword })}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={startDrag}
+      // A screen reader presses instead, and gets the move buttons of the entry's sheet.
+      onPress={() => onPress(entry)}
+      style={styles.dragHandle}
+    >
+      <Icon name="drag-vertical" size={22} color="textSecondary" />
+    </Touchable>
+  );
+}
 
 const styles = StyleSheet.create({
   indented: { paddingLeft: DRAG_HANDLE_WIDTH - SCREEN_MARGIN },

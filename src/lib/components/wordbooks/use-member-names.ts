@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectAccountId } from "@/src/lib/store/session-slice";
-import { findMemberName, type Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { findMemberName, type Entry, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 
 /** Names the author of a change: "You", a display name or "A former member". */
 export function useMemberNames(wordbook: Wordbook) {
@@ -14,5 +14,12 @@ export function useMemberNames(wordbook: Wordbook) {
     return findMemberName(wordbook, userId) ?? t(`wordbooks.member.former${suffix}`);
   }
 
-  return { accountId, getMemberName };
+  /** Such as "edited by Ken". The user's own changes have none. */
+  function getAttribution({ createdBy, updatedBy, hasConflict }: Entry) {
+    if (!wordbook.cloud || hasConflict || updatedBy === accountId) return undefined;
+    const name = getMemberName(updatedBy, { isInSentence: true });
+    return t(`wordbooks.entry.${createdBy === updatedBy ? "addedBy" : "editedBy"}`, { name });
+  }
+
+  return { accountId, getMemberName, getAttribution };
 }

@@ -1,18 +1,16 @@
 import { useRouter } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/src/lib/components/empty-state";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Screen } from "@/src/lib/components/screen";
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 import { isWordbookActionAllowed, type Entry, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 import { ConflictSheet } from "./conflict-sheet";
-import { EmptyWordbook } from "./empty-wordbook";
 import { EntryList } from "./entry-list";
 import { EntrySearchBar } from "./entry-search-bar";
+import { EntrySearchResults } from "./entry-search-results";
 import { EntrySheet } from "./entry-sheet";
-import { searchEntries } from "./search-entries";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 import { useSheetSelection } from "./use-sheet-selection";
 import { WordbookFooter } from "./wordbook-footer";
@@ -28,8 +26,6 @@ export function WordbookDetail({ wordbook, entries, onRemoved }: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // `undefined` while the search bar is closed.
   const [query, setQuery] = useState<string>();
-  const deferredQuery = useDeferredValue(query ?? "");
-  const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
   const entrySheet = useSheetSelection(entries);
   const conflictSheet = useSheetSelection(entries.filter((entry) => entry.hasConflict));
   const pullToRefresh = usePullToRefresh(() => dispatch(syncWordbook(wordbook.id)));
@@ -69,33 +65,30 @@ export function WordbookDetail({ wordbook, entries, onRemoved }: Props) {
         )
       }
     >
-      <EntryList
-        wordbook={wordbook}
-        entries={matches}
-        isReorderable={canEdit && !isSearching && matches === entries}
-        header={
-          isSearching ? undefined : (
+      {isSearching ? (
+        <EntrySearchResults
+          wordbook={wordbook}
+          entries={entries}
+          query={query}
+          onEntryPress={entrySheet.openSheet}
+        />
+      ) : (
+        <EntryList
+          wordbook={wordbook}
+          entries={entries}
+          isReorderable={canEdit}
+          header={
             <WordbookOverview
               wordbook={wordbook}
               entries={entries}
               onShowConflict={conflictSheet.openSheet}
               onSearch={() => setQuery("")}
             />
-          )
-        }
-        emptyState={
-          entries.length === 0 ? (
-            <EmptyWordbook wordbook={wordbook} />
-          ) : (
-            <EmptyState
-              icon="magnify"
-              message={t("wordbooks.detail.noMatches", { query: deferredQuery.trim() })}
-            />
-          )
-        }
-        pullToRefresh={wordbook.cloud && pullToRefresh}
-        onEntryPress={entrySheet.openSheet}
-      />
+          }
+          pullToRefresh={wordbook.cloud && pullToRefresh}
+          onEntryPress={entrySheet.openSheet}
+        />
+      )}
       {entrySheet.item && (
         <EntrySheet
           wordbook={wordbook}

@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ListCell } from "@/src/lib/components/list-cell";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
-import { useAppSelector } from "@/src/lib/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
+import { loadEntries } from "@/src/lib/store/wordbook-thunks";
 import { selectNotices } from "@/src/lib/sync/notices";
 import type { Wordbook } from "@/src/lib/wordbooks/wordbook";
 import { NoticeBanners } from "./notice-banners";
@@ -18,8 +19,15 @@ type Props = { wordbooks: Wordbook[] };
 export function WordbookList({ wordbooks }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
+  const dispatch = useAppDispatch();
   const hasNotices = useAppSelector((state) => selectNotices(state).length > 0);
   const menu = useSheetSelection(wordbooks);
+
+  /** Loads the entries first, so that the screen mounts once and without a spinner. */
+  async function openWordbook(wordbookId: string) {
+    await dispatch(loadEntries(wordbookId));
+    router.navigate(`/wordbook/${wordbookId}`);
+  }
 
   return (
     <>
@@ -46,7 +54,7 @@ export function WordbookList({ wordbooks }: Props) {
                   onPress={() => menu.openSheet(item)}
                 />
               }
-              onPress={() => router.navigate(`/wordbook/${item.id}`)}
+              onPress={() => openWordbook(item.id)}
               onLongPress={() => menu.openSheet(item)}
             />
           </ListCell>
