@@ -10,6 +10,10 @@ test.each([
   expect(getIpa(headword, pos)).toBe(expected);
 });
 
+test("pronounces a word that is also a property of Object.prototype", () => {
+  expect(getIpa("constructor", "noun")).toBe("kənˈstrʌktər");
+});
+
 test("names a word that has no pronunciation", () => {
   expect(() => getIpa("zzyzxly", "adverb")).toThrow('No pronunciation for word "zzyzxly"');
 });

@@ -7,7 +7,7 @@ import overrides from "./ipa-overrides.json";
  * IPA by "word" or "word/pos", for heteronyms and for words that the dictionary lacks or whose
  * first variant is not the usual American pronunciation.
  */
-const IPA_OVERRIDES: Record<string, string> = overrides;
+const IPA_OVERRIDES = new Map(Object.entries(overrides));
 
 const VARIANT_SUFFIXES = ["", "(1)", "(2)", "(3)"];
 const FULL_ATE_PATTERN = /EY\d T$/;
@@ -21,7 +21,7 @@ function selectVariant(word: string, pos: string): string | undefined {
 }
 
 function getWordIpa(word: string, pos: string): string {
-  const override = IPA_OVERRIDES[`${word}/${pos}`] ?? IPA_OVERRIDES[word];
+  const override = IPA_OVERRIDES.get(`${word}/${pos}`) ?? IPA_OVERRIDES.get(word);
   if (override !== undefined) return override;
 
   const variant = selectVariant(word, pos);
