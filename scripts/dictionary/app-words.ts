@@ -2,15 +2,13 @@ import fs from "node:fs";
 import path from "node:path";
 import type { DictionaryPos } from "@/src/lib/content/dictionary/dictionary-entry";
 import {
+  type SynonymFile,
   SYNONYM_CATEGORIES,
   type SynonymCategory,
-  type SynonymSet,
   type SynonymWord,
 } from "@/src/lib/content/synonyms";
 import { LEVELS, type Word } from "@/src/lib/content/words";
 import { CONTENT_DIRECTORY } from "./paths";
-
-type SynonymFile = { sets: SynonymSet[]; words: SynonymWord[] };
 
 const POS_BY_CATEGORY: Record<SynonymCategory, DictionaryPos> = {
   verbs: "verb",

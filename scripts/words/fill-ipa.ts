@@ -2,11 +2,10 @@
 // Usage: tsx scripts/words/fill-ipa.ts [level...] (default: every level)
 import { readFileSync, writeFileSync } from "node:fs";
 
+import { LEVELS } from "@/src/lib/content/words";
 import { getIpa } from "./get-ipa";
 
 type Row = { headword: string; pos: string };
-
-const ALL_LEVELS = ["400", "500", "600", "700", "800"];
 
 function fillIpa(level: string): void {
   const path = `assets/content/words/${level}.json`;
@@ -17,4 +16,4 @@ function fillIpa(level: string): void {
 }
 
 const requestedLevels = process.argv.slice(2);
-(requestedLevels.length > 0 ? requestedLevels : ALL_LEVELS).forEach(fillIpa);
+(requestedLevels.length > 0 ? requestedLevels : LEVELS.map(String)).forEach(fillIpa);

@@ -100,7 +100,7 @@ async function seedCloudWordbook(store: AppStore, name: string) {
   return wordbookId;
 }
 
-test("check 9: the owner sees the entry that a friend with the edit role added", async () => {
+test("acceptance check 9: the owner sees the entry that a friend with the edit role added", async () => {
   const { page: friend, launchApp } = await openDevice({ route: "/profile" });
   await createAccount(friend, "Ken");
   const shareCode = await getText(friend, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
@@ -129,7 +129,7 @@ test("check 9: the owner sees the entry that a friend with the edit role added",
   expect(await getText(owner, /^子会社 ·/).textContent()).toBe("子会社 · added by Ken");
 });
 
-test("check 10: a friend changed to the read role has no edit controls after a sync", async () => {
+test("acceptance check 10: a friend changed to the read role has no edit controls after a sync", async () => {
   const { owner, editor } = await openSharedWordbook();
   await pressButton(owner.page, "Share");
   await chooseRole(owner.page, "Read");
@@ -142,7 +142,7 @@ test("check 10: a friend changed to the read role has no edit controls after a s
   expect(await editor.page.getByRole("button", { name: editControl }).count()).toBe(0);
 });
 
-test("check 11: Restore all brings every cloud wordbook to a second device", async () => {
+test("acceptance check 11: Restore all brings every cloud wordbook to a second device", async () => {
   const email = createUniqueEmail("Yuki");
   const { page: oldPhone } = await openDevice({
     route: "/transfer",

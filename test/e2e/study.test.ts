@@ -14,7 +14,7 @@ const seedSettings = (settings) => (store) =>
 
 const advanceTest = (page) => page.getByRole("button", { name: /^(Next|See result)$/ }).click();
 
-test("acceptance 2: group 1 of level 500 shows 20 words whose audio plays", async () => {
+test("acceptance check 2: group 1 of level 500 shows 20 words whose audio plays", async () => {
   const { page, getOutputs } = await openDevice({ seed: seedSettings({}), isOffline: true });
   await page.getByRole("button", { name: /^TOEIC 500/ }).click();
   await page.getByRole("button", { name: /^500 – Group 1,/ }).click();
@@ -45,7 +45,7 @@ test("a swipe to the left turns to the next card", async () => {
   expect(await page.getByRole("heading", { name: words[1].headword }).count()).toBe(1);
 });
 
-test("acceptance 5: with 6 choices every question has 6 options that include the answer", async () => {
+test("acceptance check 5: with 6 choices every question has 6 options that include the answer", async () => {
   const { page } = await openDevice({
     route: SETUP_ROUTE,
     seed: seedSettings({}),
@@ -99,7 +99,7 @@ test('acceptance 7: " Budget " is a correct answer for budget', async () => {
   expect(await page.getByRole("alert").textContent()).toBe("Correct");
 });
 
-test("acceptance 8: three missed words are added to the chosen wordbook", async () => {
+test("acceptance check 8: three missed words are added to the chosen wordbook", async () => {
   const { page, launchApp } = await openDevice({
     route: SETUP_ROUTE,
     isOffline: true,

@@ -11,7 +11,7 @@ async function getRowCenter(page: Page, headword: string) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-test("check 1: a fresh install has no wordbooks", async () => {
+test("acceptance check 1: a fresh install has no wordbooks", async () => {
   const { page } = await openDevice({ route: "/wordbooks" });
 
   expect(await page.getByText(/^No wordbooks/).textContent()).toBe(
@@ -19,7 +19,7 @@ test("check 1: a fresh install has no wordbooks", async () => {
   );
 });
 
-test("check 3: a word card adds its word to a new wordbook once", async () => {
+test("acceptance check 3: a word card adds its word to a new wordbook once", async () => {
   const { page, launchApp } = await openDevice({ route: "/study?scope=level&id=500-1&index=0" });
   await getButton(page, "Add to wordbook").click();
   await page.getByText("New wordbook").click();
@@ -35,7 +35,7 @@ test("check 3: a word card adds its word to a new wordbook once", async () => {
   expect(await page.getByText(/^\d+ words?$/).textContent()).toBe("1 word");
 });
 
-test("check 6: a wordbook of 2 words blocks a multiple-choice test", async () => {
+test("acceptance check 6: a wordbook of 2 words blocks a multiple-choice test", async () => {
   const { page } = await openDevice({
     route: "/wordbooks",
     seed: (store) => seedWordbook(store, "Weak", SAMPLE_TEXTS.slice(0, 2)),

@@ -24,7 +24,7 @@ export type SynonymWord = {
 
 export type PopulatedSynonymSet = SynonymSet & { category: SynonymCategory; items: StudyItem[] };
 
-type SynonymFile = { sets: SynonymSet[]; words: SynonymWord[] };
+export type SynonymFile = { sets: SynonymSet[]; words: SynonymWord[] };
 
 // The files are evaluated on first use, which keeps them out of start-up.
 const FILE_LOADERS: Record<SynonymCategory, () => SynonymFile> = {
