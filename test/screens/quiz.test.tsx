@@ -159,6 +159,16 @@ describe("run", () => {
 
     expect(await screen.findByText("Up next")).toBeVisible();
   });
+
+  test("Home counts an answer that was given while it was hidden", async () => {
+    await startWordbookTest();
+    await pressAfterTapGuard("budget");
+
+    await pressAfterTapGuard("Close");
+    await pressAfterTapGuard("Quit");
+
+    expect(await screen.findByText("20 words · 1-day streak")).toBeVisible();
+  });
 });
 
 describe("result", () => {

@@ -62,6 +62,17 @@ describe("editor role", () => {
     expect(await screen.findByText("Last sync just now")).toBeOnTheScreen();
   });
 
+  test("advances the time since the last sync while the screen is open", async () => {
+    const { services, openApp } = await createSharedWordbook("edit");
+    await openApp();
+    await screen.findByText("Last sync just now");
+
+    services.system.advanceTime(120_000);
+    await act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByText("Last sync 2 min ago")).toBeOnTheScreen();
+  });
+
   test.each([
     ["Keep", ["reimburse", "tentative", "itinerary", "warranty"]],
     ["Delete", ["reimburse", "itinerary", "warranty"]],
