@@ -1,6 +1,7 @@
 import type { Services } from "@/src/lib/services/services";
 import { createStore, type AppStore } from "@/src/lib/store/create-store";
 import { loadStoredState } from "@/src/lib/store/load-stored-state";
+import { detectSystemLanguage } from "@/src/lib/store/settings-slice";
 import type { FakeServices } from "@/test/fakes/services";
 
 /** An earlier run of the app, which leaves its data in storage by dispatching real thunks. */
@@ -14,6 +15,7 @@ export async function seedStorage<SeedServices extends Services>(
   seed: Seed<SeedServices>,
 ) {
   const store = createStore(services);
+  store.dispatch(detectSystemLanguage());
   await store.dispatch(loadStoredState());
   await seed(store, services);
   // A read waits for every queued write.

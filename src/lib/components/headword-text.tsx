@@ -9,13 +9,18 @@ const LETTER_WIDTH_RATIO = 0.6;
 const MIN_FONT_SIZE = 22;
 const MAX_LINE_COUNT = 2;
 
+/** The width of `text` in average letters, where "m" and "w" count as one and a half. */
+function countLetterWidths(text: string) {
+  return text.length + (text.match(/[mw]/gi)?.length ?? 0) / 2;
+}
+
 type Props = { headword: string };
 
 /** A large centered headword, reduced in size until its longest word fits on one line. */
 export function HeadwordText({ headword }: Props) {
   const { width } = useWindowDimensions();
-  const wordLengths = headword.split(" ").map((word) => word.length);
-  const lineLength = Math.max(...wordLengths, headword.length / MAX_LINE_COUNT);
+  const wordLengths = headword.split(" ").map((word) => countLetterWidths(word));
+  const lineLength = Math.max(...wordLengths, countLetterWidths(headword) / MAX_LINE_COUNT);
   const fittingSize = (width - HORIZONTAL_MARGINS) / (lineLength * LETTER_WIDTH_RATIO);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(TEXT_VARIANTS.headword.fontSize, fittingSize));
 

@@ -53,7 +53,7 @@ export function ListRow({
         {hasLargeText && !!detail && <View style={styles.stackedDetail}>{detail}</View>}
       </View>
       {!hasLargeText && detail}
-      {hasChevron && !hasLargeText && <Icon name="chevron-right" size={22} color="textSecondary" />}
+      {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
     </>
   );
 

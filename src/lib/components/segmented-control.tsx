@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="detail"
                 weight={isSelected ? "semibold" : "regular"}
                 color={isSelected ? "primary" : "textSecondary"}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
                 isCentered
               >
                 {option.label}

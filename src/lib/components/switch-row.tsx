@@ -28,7 +28,7 @@ export function SwitchRow({ label, description, isOn, onChange }: Props) {
       style={styles.row}
     >
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <AppText variant={description ? "label" : "body"}>{label}</AppText>
         {!!description && (
           <AppText variant="caption" color="textSecondary">
             {description}

@@ -33,6 +33,7 @@ export function ShareCodeCard({ shareCode }: Props) {
       <AppText
         aria-label={[...shareCode].join(" ")}
         variant="display"
+        maxFontSizeMultiplier={1.1}
         color="onBrand"
         isCentered
         style={styles.code}

@@ -47,5 +47,5 @@ export function GroupRow({ group, isUpNext }: Props) {
 }
 
 const styles = StyleSheet.create({
-  testButton: { marginHorizontal: 4 },
+  testButton: { minWidth: 56, marginRight: 4, paddingHorizontal: 10 },
 });

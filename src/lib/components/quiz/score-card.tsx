@@ -25,10 +25,14 @@ export function ScoreCard({ title, result }: Props) {
         fraction={percent / 100}
         color={palette[getScoreColor(percent)]}
       >
-        <AppText variant="headword" maxFontSizeMultiplier={1} style={styles.percent}>
+        <AppText
+          variant="headword"
+          maxFontSizeMultiplier={1}
+          style={isShortWindow ? styles.compactPercent : styles.percent}
+        >
           {`${percent}%`}
         </AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
           {t("quiz.result.correctCount", { correct, total })}
         </AppText>
       </ProgressRing>
@@ -61,5 +65,6 @@ function ComparisonBadge({ result }: { result: QuizResult }) {
 const styles = StyleSheet.create({
   card: { alignItems: "center", paddingVertical: 24 },
   compactCard: { gap: 6, paddingVertical: 12 },
+  compactPercent: { fontSize: 32, lineHeight: 38 },
   percent: { fontSize: 40, lineHeight: 46 },
 });

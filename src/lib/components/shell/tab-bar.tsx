@@ -24,7 +24,14 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          backgroundColor: palette.surface,
+          borderColor: palette.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
     >
       {state.routes.map((route, index) => {
         const tab = TABS.find(({ name }) => name === route.name);
@@ -57,6 +64,6 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row" },
+  bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: "center", gap: 1, paddingTop: 8, paddingBottom: 6 },
 });
