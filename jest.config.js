@@ -24,10 +24,12 @@ const REACT_NATIVE_PACKAGES = [
   "ts-fsrs",
 ];
 
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+
 const nodeProject = {
   testEnvironment: "node",
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-  transform: { "\\.[jt]sx?$": "<rootDir>/test/support/esbuild-transformer.js" },
+  transform: { [SOURCE_PATTERN]: "<rootDir>/test/support/esbuild-transformer.js" },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
 };
 
@@ -35,8 +37,12 @@ function createScreenProject(platform) {
   const { watchPlugins, maxWorkers, passWithNoTests, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
+  const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
+  // Metro passes this flag for `experiments.reactCompiler`, so tests run the code that phones run.
+  const caller = { ...babelOptions.caller, supportsReactCompiler: true };
   return {
     ...preset,
+    transform: { ...preset.transform, [SOURCE_PATTERN]: [babelJest, { ...babelOptions, caller }] },
     displayName: platform,
     testMatch: ["<rootDir>/test/screens/**/*.test.{ts,tsx}"],
     resolver: "react-native-reanimated/jest/resolver",
