@@ -42,7 +42,7 @@ export function StudyDeck({ source, initialIndex }: Props) {
   useFocusEffect(useCallback(() => stopPronunciation, [stopPronunciation]));
 
   function turnCard(step: number) {
-    setRequestedIndex(index + step);
+    setRequestedIndex((currentIndex) => clamp(currentIndex, 0, total) + step);
   }
 
   return (
