@@ -37,6 +37,9 @@ export async function startPreviewServer(options: PreviewServerOptions) {
       proxyRequest(apiUrl);
     } else if (pathname.startsWith(ASSETS_PREFIX)) {
       response.end(await readFile(join(ASSETS_DIRECTORY, pathname.slice(ASSETS_PREFIX.length))));
+    } else if (pathname === "/favicon.ico") {
+      // Metro would treat it as a phone's manifest request and log a warning.
+      response.writeHead(204).end();
     } else if (bundle && request.url === bundlePath) {
       response.setHeader("content-type", "text/javascript; charset=utf-8").end(bundle);
     } else if (pathname === "/" || request.headers.accept?.includes("text/html")) {
