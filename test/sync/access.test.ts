@@ -241,7 +241,7 @@ test("uploads a wordbook again after the server deleted it", async () => {
 });
 
 test("drops a removed friend from the member list", async () => {
-  const { owner, member, id } = await createSharedWordbook();
+  const { owner, id } = await createSharedWordbook();
 
   const { data } = await owner.dispatch(callApi("listFriends", {}));
 

@@ -78,7 +78,19 @@ export const LEVEL_COLORS: Record<Level, string> = {
 };
 
 /** Each has a contrast of at least 4.5:1 with white text. */
-export const AVATAR_COLORS = ["#6D32F0", "#0E7443", "#B45309", "#1D6FB5", "#B8286F", "#0B7078"];
+export const AVATAR_COLORS = [
+  "#6D32F0",
+  "#0E7443",
+  "#B45309",
+  "#1D6FB5",
+  "#B8286F",
+  "#0B7078",
+  "#C2352B",
+  "#4D7C0F",
+  "#3F4CC4",
+  "#9A2FB5",
+  "#55606E",
+];
 
 export const ILLUSTRATION_COLORS = {
   backCard: "#B69BFF",
