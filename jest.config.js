@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 /** Packages published only as ES modules, which Jest cannot load untransformed. */
 const ES_MODULE_PACKAGES = [
   "cmu-pronouncing-dictionary",
@@ -58,7 +60,9 @@ function createScreenProject(platform) {
 /** @type {import("jest").Config} */
 module.exports = {
   // The first screen test of a run also waits for Babel to transform React Native.
-  testTimeout: 120_000,
+  testTimeout: 240_000,
+  // Jest's default leaves one core free, which makes a run on two cores serial.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...nodeProject,
