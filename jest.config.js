@@ -1,13 +1,7 @@
 const { availableParallelism } = require("node:os");
 
 /** Packages published only as ES modules, which Jest cannot load untransformed. */
-const ES_MODULE_PACKAGES = [
-  "cmu-pronouncing-dictionary",
-  "entities",
-  "fast-check",
-  "kysely",
-  "pure-rand",
-];
+const ES_MODULE_PACKAGES = ["cmu-pronouncing-dictionary", "entities", "kysely"];
 
 /** Packages whose React Native entry point needs Babel. Each name is a prefix. */
 const REACT_NATIVE_PACKAGES = [

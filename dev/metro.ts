@@ -3,6 +3,9 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 
+/** Expo's server calls `Promise.withResolvers`, which Node 20 lacks. */
+const NODE_ARGUMENTS = ["--require", require.resolve("promise.withresolvers/auto")];
+
 type MetroOptions = {
   port: number;
   /** The API address that phones receive through the app config. */
@@ -16,7 +19,7 @@ export async function startMetro({ port, apiUrl, stdout, environment }: MetroOpt
   const url = `http://localhost:${port}`;
   const child = spawn(
     process.execPath,
-    [require.resolve("expo/bin/cli"), "start", "--port", String(port)],
+    [...NODE_ARGUMENTS, require.resolve("expo/bin/cli"), "start", "--port", String(port)],
     {
       cwd: join(__dirname, ".."),
       stdio: ["ignore", "pipe", "inherit"],
