@@ -1,5 +1,5 @@
 import type { Database } from "sql.js";
-import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
+import { cacheSuccess } from "@/src/lib/cache-success";
 import type { DictionaryService, SqlValue } from "@/src/lib/services/dictionary";
 
 /** Adapts sql.js to `DictionaryService`. The first query calls `openDatabase`. */

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import initSqlJs from "sql.js";
 import { createSqlJsDictionary } from "@/dev/stand-ins/sql-js-dictionary";
 import { DATABASE_PATH } from "@/scripts/dictionary/paths";
-import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
+import { cacheSuccess } from "@/src/lib/cache-success";
 
 const openDatabase = cacheSuccess(async () => {
   const binary = readFileSync(require.resolve("sql.js/dist/sql-wasm.wasm"));

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { ListCell } from "@/src/lib/components/list-cell";
 import { Screen } from "@/src/lib/components/screen";
+import { ScrollableBody } from "@/src/lib/components/scrollable-body";
 import { SearchField } from "@/src/lib/components/search-field";
 import { SearchResultList } from "@/src/lib/components/search-result-list";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
@@ -48,11 +48,11 @@ export default function SynonymSetsRoute() {
       }
     >
       {sets.length === 0 ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+        <ScrollableBody>
           <EmptyState icon="magnify" message={t("synonyms.noResults")}>
             <Button variant="tonal" label={t("synonyms.showAll")} onPress={() => setQuery("")} />
           </EmptyState>
-        </ScrollView>
+        </ScrollableBody>
       ) : (
         <SearchResultList
           searchKey={`${category}/${query}`}
@@ -68,7 +68,3 @@ export default function SynonymSetsRoute() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-});

@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
-import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
+import { cacheSuccess } from "@/src/lib/cache-success";
 import type { DictionaryService } from "@/src/lib/services/dictionary";
 
 export function createDictionaryService(): DictionaryService {

@@ -1,5 +1,5 @@
 import { clamp, memoize } from "es-toolkit";
-import { cacheSuccess } from "@/src/lib/content/dictionary/cache-success";
+import { cacheSuccess } from "@/src/lib/cache-success";
 import type { StudyItem } from "@/src/lib/content/study-item";
 import type { MediaSession, RemoteCommand } from "@/src/lib/services/media-session";
 import type { Services } from "@/src/lib/services/services";
@@ -99,17 +99,24 @@ export function createReadingPlayer(options: Options) {
   async function playItems(run: number): Promise<number> {
     let index = state.index;
     let playedCount = 0;
-    let silentOutcomes: ItemOutcome[] = [];
+    // Both count the entries since the last one that played.
+    let silentCount = 0;
+    let failedCount = 0;
 
     for (let item = items[index]; item; item = items[index]) {
       const outcome = await playItem(index, item, run);
       if (outcome === "interrupted" || run !== currentRun) return state.index;
 
-      if (outcome === "played") playedCount += 1;
-      silentOutcomes = outcome === "played" ? [] : [...silentOutcomes, outcome];
-      const failedCount = silentOutcomes.filter((silent) => silent === "failed").length;
-      if (failedCount >= MAX_FAILED_ITEM_COUNT || silentOutcomes.length >= items.length) {
-        throw new Error(`No sound played for ${silentOutcomes.length} consecutive entries`);
+      if (outcome === "played") {
+        playedCount += 1;
+        silentCount = 0;
+        failedCount = 0;
+      } else {
+        silentCount += 1;
+        if (outcome === "failed") failedCount += 1;
+      }
+      if (failedCount >= MAX_FAILED_ITEM_COUNT || silentCount >= items.length) {
+        throw new Error(`No sound played for ${silentCount} consecutive entries`);
       }
       index = getSettings().isReadingLooped ? (index + 1) % items.length : index + 1;
     }

@@ -8,7 +8,7 @@ import { Icon } from "../icon";
 import { ListCard } from "../list-cell";
 import { ListRow } from "../list-row";
 import { Section } from "../section";
-import { ScrollableBody } from "./scrollable-body";
+import { ScrollableBody } from "../scrollable-body";
 import { useOpenEntry } from "./use-open-entry";
 
 export function RecentSearches() {

@@ -12,7 +12,7 @@ import { LoadingState } from "../loading-state";
 import { SearchResultList } from "../search-result-list";
 import { MissingWord } from "./missing-word";
 import { ResultRow } from "./result-row";
-import { ScrollableBody } from "./scrollable-body";
+import { ScrollableBody } from "../scrollable-body";
 import { useDictionaryQuery } from "./use-dictionary-query";
 
 type Props = { query: string };

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollableBody } from "@/src/lib/components/dictionary/scrollable-body";
+import { ScrollableBody } from "@/src/lib/components/scrollable-body";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { SearchResultList } from "@/src/lib/components/search-result-list";
 import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { LIST_CONTENT_STYLE } from "../screen";
+import { LIST_CONTENT_STYLE } from "./screen";
 
-/** The search screen's body for content other than the result list. */
+/** A search screen's body for content other than the result list. */
 export function ScrollableBody({ children }: PropsWithChildren) {
   return (
     <ScrollView
