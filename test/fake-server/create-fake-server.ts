@@ -32,8 +32,6 @@ export type Fault = {
   drop?: "request" | "response";
 };
 
-export type FakeServer = ReturnType<typeof createFakeServer>;
-
 /** An in-memory implementation of the API, without rate limits. */
 export function createFakeServer(options: Options = {}) {
   const { getTime = () => Date.now(), createId = createIdSequence() } = options;

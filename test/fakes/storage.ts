@@ -1,7 +1,5 @@
 import type { KeyValueStorage, SecureStorage } from "@/src/lib/services/storage";
 
-export type FakeStorage = ReturnType<typeof createFakeStorage>;
-
 /**
  * In-memory AsyncStorage. Each key that is set or removed counts as one write, because `multiSet`
  * and `multiRemove` are not atomic on iOS.

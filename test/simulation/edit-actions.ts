@@ -10,7 +10,7 @@ import {
 } from "@/src/lib/store/entry-thunks";
 import { selectAccountId } from "@/src/lib/store/session-slice";
 import { selectHasFailedWrites } from "@/src/lib/store/storage-slice";
-import { selectEntries, selectEntry, selectWordbook } from "@/src/lib/store/wordbook-selectors";
+import { selectEntries, selectWordbook } from "@/src/lib/store/wordbook-selectors";
 import { createWordbook, loadEntries, renameWordbook } from "@/src/lib/store/wordbook-thunks";
 import { saveDraftToRecovery } from "@/src/lib/sync/recovery";
 import { getBaseVersion, type Entry } from "@/src/lib/wordbooks/wordbook";
@@ -37,10 +37,15 @@ async function pickEntry({ world, store, wordbook }: UserContext, isMatch = (_: 
   return world.random.pickItem(entries.filter(isMatch).slice(-CANDIDATE_ENTRY_COUNT));
 }
 
+function findEntry({ store }: UserContext, wordbookId: string, entryId: string) {
+  return selectEntries(store.getState(), wordbookId).find((entry) => entry.id === entryId);
+}
+
 /** Notes that the user is about to replace or delete the text that `entryId` shows. */
-function releaseText({ world, store }: UserContext, wordbookId: string, entryId: string) {
+function releaseText(context: UserContext, wordbookId: string, entryId: string) {
+  const { world, store } = context;
   const state = store.getState();
-  const entry = selectEntry(state, wordbookId, entryId);
+  const entry = findEntry(context, wordbookId, entryId);
   const record = entry && world.ledger.findRecord(entry.meaning);
   if (!record) return;
   const isAuthor = entry.isPending || record.authorId === selectAccountId(state);
@@ -71,7 +76,7 @@ async function saveEditor(context: UserContext) {
   const { wordbook, entryId, baseVersion } = process.editor;
   process.editor = undefined;
 
-  const headword = selectEntry(store.getState(), wordbook.id, entryId)?.headword;
+  const headword = findEntry(context, wordbook.id, entryId)?.headword;
   const text = createText(context, world.random.getBoolean(0.85) ? headword : undefined);
   releaseText(context, wordbook.id, entryId);
   const status = await store.dispatch(editEntry(wordbook.id, { entryId, text, baseVersion }));

@@ -25,7 +25,6 @@ import { createFakeSystem } from "@/test/fakes/system";
 
 export const PASSWORD = "correct horse";
 
-export type TestCloud = ReturnType<typeof createTestCloud>;
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 type StoredItems = { items?: Map<string, string>; secureItems?: Map<string, string> };

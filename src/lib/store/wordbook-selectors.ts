@@ -46,10 +46,6 @@ export function selectEntries(state: RootState, wordbookId: string): Entry[] {
   return wordbook && content ? getVisibleEntries({ wordbook, content }) : NO_ENTRIES;
 }
 
-export function selectEntry(state: RootState, wordbookId: string, entryId: string) {
-  return selectEntries(state, wordbookId).find((entry) => entry.id === entryId);
-}
-
 export function selectEntriesStatus(
   state: RootState,
   wordbookId: string,

@@ -10,8 +10,6 @@ import type { SyncRequest } from "@/protocol/wordbooks";
 
 import type { User } from "./users";
 
-export type TestWordbook = Awaited<ReturnType<typeof createWordbook>>;
-
 /** A time on 2026-01-01, which precedes every server time. */
 export function getTimeAt(hour: number) {
   return new Date(Date.UTC(2026, 0, 1, hour)).toISOString();
