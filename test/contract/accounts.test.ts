@@ -65,7 +65,7 @@ describeContract((backend) => {
       expect((await otherSession.call("getProfile")).profile.userId).toBe(user.userId);
     });
 
-    test("revokes the other tokens and the old password on a password change", async () => {
+    test("revokes only the other tokens on a password change", async () => {
       const user = await signUp(backend);
       const otherSession = toUser(backend, (await logIn(user.email)).body);
 
@@ -75,6 +75,15 @@ describeContract((backend) => {
 
       expect(await getResult(user.send("getProfile"))).toBe("200");
       expect(await getResult(otherSession.send("getProfile"))).toBe("401 unauthorized");
+    });
+
+    test("accepts only the new password after a password change", async () => {
+      const user = await signUp(backend);
+
+      await user.call("setPassword", {
+        body: { password: "new password", currentPassword: PASSWORD },
+      });
+
       expect(await getResult(logIn(user.email))).toBe("401 invalid_credentials");
       expect(await getResult(logIn(user.email, "new password"))).toBe("200");
     });
@@ -193,18 +202,23 @@ describeContract((backend) => {
       expect(await getResult(user.send("getProfile"))).toBe("200");
     });
 
-    test("otherwise clears the password and tokens and rotates the share code", async () => {
+    test("otherwise resets the account and rotates its share code", async () => {
       const otherUser = await signInByLink(backend);
 
       const { profile, wasAccountReset } = await otherUser.call("verifyCode", { body: { code } });
 
       expect(wasAccountReset).toBe(true);
       expect(profile.shareCode).not.toBe(user.shareCode);
+    });
+
+    test("revokes the tokens and the password in a reset", async () => {
+      await signInByLink(backend, user.email);
+
       expect(await getResult(user.send("getProfile"))).toBe("401 unauthorized");
       expect(await getResult(logIn(user.email))).toBe("401 invalid_credentials");
     });
 
-    test("otherwise clears friends and grants in both directions and keeps wordbooks", async () => {
+    test("clears grants in both directions and keeps wordbooks in a reset", async () => {
       const friend = await signInByLink(backend);
       const owned = await createWordbook(user, [[friend, "edit"]]);
       const friendsWordbook = await createWordbook(friend, [[user, "edit"]]);
@@ -217,6 +231,15 @@ describeContract((backend) => {
       expect((await friend.call("listWordbooks")).wordbooks).toMatchObject([
         { id: friendsWordbook.id },
       ]);
+    });
+
+    test("clears friends in both directions in a reset", async () => {
+      const friend = await signInByLink(backend);
+      await user.call("addFriend", { body: { shareCode: friend.shareCode } });
+      await friend.call("addFriend", { body: { shareCode: user.shareCode } });
+
+      const addressOwner = await signInByLink(backend, user.email);
+
       expect(await addressOwner.call("listFriends")).toEqual({ friends: [] });
       expect(await friend.call("listFriends")).toEqual({ friends: [] });
     });
@@ -235,17 +258,33 @@ describeContract((backend) => {
       expect((await wordbook.getChanges(friend)).members[0].displayName).toBe("Yui");
     });
 
-    test("deletes the account with its wordbooks, friendships and tokens", async () => {
+    test("revokes a deleted account's token", async () => {
+      await user.call("deleteAccount");
+
+      expect(await getResult(user.send("getProfile"))).toBe("401 unauthorized");
+    });
+
+    test("refuses a member's upload of a deleted account's wordbook", async () => {
       const owned = await createWordbook(user, [[friend, "edit"]]);
+
+      await user.call("deleteAccount");
+
+      expect(
+        await getResult(owned.sendSync(friend, [], { shouldCreate: true, name: "Weak" })),
+      ).toBe("403 forbidden");
+    });
+
+    test("removes a deleted account from friend lists", async () => {
       await friend.call("addFriend", { body: { shareCode: user.shareCode } });
 
       await user.call("deleteAccount");
 
-      expect(await getResult(user.send("getProfile"))).toBe("401 unauthorized");
-      expect(
-        await getResult(owned.sendSync(friend, [], { shouldCreate: true, name: "Weak" })),
-      ).toBe("403 forbidden");
       expect(await friend.call("listFriends")).toEqual({ friends: [] });
+    });
+
+    test("creates a new account for a deleted account's address", async () => {
+      await user.call("deleteAccount");
+
       expect((await signInByLink(backend, user.email)).userId).not.toBe(user.userId);
     });
 

@@ -45,11 +45,12 @@ describe.each([
     () => owner.send("removeFriend", { params: { userId: editor.userId } }),
   ],
 ])("a write against %s", (_, sendRevocation) => {
-  const write = () => getResult(wordbook.sendSync(editor, [createUpsert({ headword: "budget" })]));
-  const revoke = () => getResult(sendRevocation());
+  const writeEntry = () =>
+    getResult(wordbook.sendSync(editor, [createUpsert({ headword: "budget" })]));
+  const revokeAccess = () => getResult(sendRevocation());
 
   test("is refused when it began before the revocation committed", async () => {
-    expect(await runInLockOrder(server, wordbook.id, [revoke, write])).toEqual([
+    expect(await runInLockOrder(server, wordbook.id, [revokeAccess, writeEntry])).toEqual([
       "200",
       "403 forbidden",
     ]);
@@ -57,7 +58,10 @@ describe.each([
   });
 
   test("is kept when it commits first", async () => {
-    expect(await runInLockOrder(server, wordbook.id, [write, revoke])).toEqual(["200", "200"]);
+    expect(await runInLockOrder(server, wordbook.id, [writeEntry, revokeAccess])).toEqual([
+      "200",
+      "200",
+    ]);
     expect(await wordbook.getHeadwords()).toEqual(["tentative", "budget"]);
   });
 });
