@@ -2,6 +2,9 @@ import type { ExpoConfig } from "expo/config";
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from "expo/config-plugins";
 import { version } from "./package.json";
 
+/** Both stores refuse an upload that repeats it. */
+const BUILD_NUMBER = 1;
+
 /** Android caps AsyncStorage at 6 MB by default, and one full wordbook takes about 0.8 MB. */
 const ASYNC_STORAGE_SIZE_MB = 512;
 
@@ -48,10 +51,12 @@ export default function createAppConfig(): ExpoConfig {
     locales: { en: createLocale("Tanren"), ja: createLocale("単練") },
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: applicationId,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: "./assets/images/adaptive-icon.png",
         monochromeImage: "./assets/images/monochrome-icon.png",
