@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import type { ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
@@ -8,8 +7,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { RootNavigator } from "@/src/lib/components/shell/root-navigator";
 import { FailureScreen } from "@/src/lib/components/shell/failure-screen";
+import { OverlayToast, ScreenToast } from "@/src/lib/components/toast";
 import { AddToWordbookProvider } from "@/src/lib/contexts/add-to-wordbook-context";
 import { ConfirmationProvider } from "@/src/lib/contexts/confirmation-context";
+import { SheetStackProvider } from "@/src/lib/contexts/sheet-stack-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { ToastProvider } from "@/src/lib/contexts/toast-context";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
@@ -54,12 +55,14 @@ export default function RootLayout() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ToastProvider>
           <ConfirmationProvider>
-            <BottomSheetModalProvider>
+            <SheetStackProvider>
               <AddToWordbookProvider>
                 <RootNavigator />
               </AddToWordbookProvider>
-            </BottomSheetModalProvider>
+            </SheetStackProvider>
           </ConfirmationProvider>
+          <ScreenToast />
+          <OverlayToast overlay="sheet" />
         </ToastProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { signOut } from "@/src/lib/sync/session";
 import { sendMagicLink, signIn } from "@/src/lib/sync/sign-in";
 import { createCloudApp } from "@/test/support/cloud-app";
@@ -156,6 +156,16 @@ describe("profile", () => {
 
     await screen.findByText("Name saved");
     expect(screen.getAllByText("ゆき")[0]).toBeOnTheScreen();
+  });
+
+  test("moves a toast into a dialog that opens", async () => {
+    const { openApp } = await createAccount({ isSignedIn: true });
+    await openApp("/profile");
+    await pressButton("Copy");
+    await pressButton("Edit display name");
+
+    const [dialog] = screen.container.queryAll(({ type }) => type === "Modal");
+    expect(within(dialog!).getByText("Share code copied")).toBeOnTheScreen();
   });
 
   test("shares an invitation link", async () => {

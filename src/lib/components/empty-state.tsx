@@ -45,20 +45,24 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
         <AppText
           variant={title ? "body" : "lead"}
           color={title ? "textSecondary" : "text"}
+          maxFontSizeMultiplier={1.5}
           isCentered
         >
           {message}
         </AppText>
       </View>
-      {!!children && <View style={styles.actions}>{children}</View>}
+      {!!children && (
+        <View style={[styles.actions, hasLargeText && styles.stretched]}>{children}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 16 },
-  fullWidth: { padding: 10 },
+  fullWidth: { paddingHorizontal: 0, paddingVertical: 10 },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: 100 },
   text: { maxWidth: 320, gap: 6 },
   actions: { minWidth: 200, maxWidth: "100%", gap: 8 },
+  stretched: { alignSelf: "stretch" },
 });

@@ -8,7 +8,9 @@ import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSheetStackEntry } from "@/src/lib/contexts/sheet-stack-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useToastLayer } from "@/src/lib/contexts/toast-context";
 import { useAndroidBack } from "@/src/lib/hooks/use-android-back";
 import { ANIMATION_DURATION_MS, LARGE_RADIUS, SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
@@ -54,6 +56,7 @@ function MountedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useAndroidBack(onClose);
+  useToastLayer("sheet", isOpen);
 
   useEffect(() => {
     if (isOpen) {
@@ -95,7 +98,12 @@ function MountedSheet({
           <View style={[styles.handle, { backgroundColor: palette.border }]} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText role="heading" variant="heading" numberOfLines={3}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.4}
+                numberOfLines={3}
+              >
                 {title}
               </AppText>
               {!!subtitle && (
@@ -123,8 +131,15 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 /** VoiceOver ignores the siblings of a modal view, which here include the screen behind. */
 function ModalContainer({ children }: PropsWithChildren) {
+  const { isCovered } = useSheetStackEntry();
+
   return (
-    <View aria-modal collapsable={false} style={[StyleSheet.absoluteFill, styles.container]}>
+    <View
+      aria-modal
+      collapsable={false}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
       {children}
     </View>
   );

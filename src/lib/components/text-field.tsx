@@ -6,6 +6,9 @@ import { RADIUS } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
 
+/** Keeps the label, the input and the error within the space above the keyboard. */
+const MAX_CAPTION_SCALE = 1.5;
+
 type Props = AppTextInputProps & {
   label: string;
   error?: string;
@@ -24,7 +27,13 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
 
   return (
     <View style={styles.field}>
-      <AppText variant="caption" weight="semibold" color="textSecondary" style={styles.caption}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        style={styles.caption}
+      >
         {label}
       </AppText>
       <View style={[styles.frame, { backgroundColor: palette.surface, borderColor }]}>
@@ -49,6 +58,7 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
           role={error ? "alert" : undefined}
           variant="caption"
           color={error ? "error" : "textSecondary"}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
           style={styles.caption}
         >
           {message}

@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useActiveToast, type ActiveToast, type Overlay } from "@/src/lib/contexts/toast-context";
 import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
 import {
   ANIMATION_DURATION_MS,
@@ -13,29 +13,29 @@ import {
 import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
-const DURATION_MS = 3000;
-const DURATION_WITH_ACTION_MS = 7000;
+const EDGE_MARGIN = 8;
 /** Clears the tab bar, or a footer with one row of buttons. */
 const BOTTOM_OFFSET = 80;
 
-export type ToastContent = {
-  message: string;
-  action?: { label: string; onPress: () => void };
-};
-
-type Props = { content: ToastContent; onHide: () => void };
-
-export function Toast({ content, onHide }: Props) {
-  const palette = usePalette();
+/** Draws the toast at the bottom of the window while no sheet or dialog is open. */
+export function ScreenToast() {
+  const toast = useActiveToast("screen");
   const insets = useSafeAreaInsets();
-  const marginBottom = Math.max(useKeyboardHeight(), insets.bottom) + BOTTOM_OFFSET;
-  const { message, action } = content;
+  const bottom = Math.max(useKeyboardHeight(), insets.bottom) + BOTTOM_OFFSET;
+  return toast && <Toast {...toast} position={{ bottom }} />;
+}
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(onHide, content.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [content, onHide]);
+/** Draws the toast at the top of the window, clear of the buttons of an open `overlay`. */
+export function OverlayToast({ overlay }: { overlay: Overlay }) {
+  const toast = useActiveToast(overlay);
+  const insets = useSafeAreaInsets();
+  return toast && <Toast {...toast} position={{ top: insets.top + EDGE_MARGIN }} />;
+}
+
+type Props = ActiveToast & { position: { top: number } | { bottom: number } };
+
+function Toast({ message, action, onHide, position }: Props) {
+  const palette = usePalette();
 
   function handleAction() {
     onHide();
@@ -43,48 +43,48 @@ export function Toast({ content, onHide }: Props) {
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Animated.View
-        entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-        style={[
-          styles.toast,
-          !action && styles.passive,
-          { backgroundColor: palette.inverseSurface, marginBottom },
-        ]}
-      >
-        <View style={styles.message}>
+    <Animated.View
+      entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        position,
+        { backgroundColor: palette.inverseSurface },
+      ]}
+    >
+      <View style={styles.message}>
+        <AppText
+          maxFontSizeMultiplier={1.5}
+          variant="detail"
+          color="onInverseSurface"
+          numberOfLines={6}
+        >
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Touchable onPress={handleAction} style={styles.action}>
           <AppText
             maxFontSizeMultiplier={1.5}
             variant="detail"
-            color="onInverseSurface"
-            numberOfLines={4}
+            weight="bold"
+            color="inversePrimary"
           >
-            {message}
+            {action.label}
           </AppText>
-        </View>
-        {action && (
-          <Touchable onPress={handleAction} style={styles.action}>
-            <AppText
-              maxFontSizeMultiplier={1.5}
-              variant="detail"
-              weight="bold"
-              color="inversePrimary"
-            >
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </Animated.View>
-    </View>
+        </Touchable>
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: "flex-end", pointerEvents: "box-none" },
   toast: {
+    position: "absolute",
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
     flexDirection: "row",
     alignItems: "center",
-    marginHorizontal: SCREEN_MARGIN,
     borderRadius: RADIUS,
   },
   passive: { pointerEvents: "none" },

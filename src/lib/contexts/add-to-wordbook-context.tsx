@@ -16,7 +16,7 @@ type PickerRequest = { subtitle?: string; resolve?: (wordbookId: string | undefi
 
 const WordbookPickerContext = createContext<PickWordbook | undefined>(undefined);
 
-/** Belongs below `ToastProvider` and `BottomSheetModalProvider`. */
+/** Belongs below `ToastProvider` and `SheetStackProvider`. */
 export function AddToWordbookProvider({ children }: PropsWithChildren) {
   const [{ subtitle, resolve }, setRequest] = useState<PickerRequest>({});
   const pickWordbook = useCallback<PickWordbook>(

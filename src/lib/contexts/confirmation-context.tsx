@@ -34,18 +34,25 @@ export function ConfirmationProvider({ children }: PropsWithChildren) {
     <ConfirmationContext value={requestConfirmation}>
       {children}
       {pending && (
-        <Dialog title={pending.title} message={pending.message} onClose={() => closeDialog(false)}>
-          <Button
-            label={pending.confirmLabel}
-            variant={pending.isDestructive ? "danger" : "primary"}
-            onPress={() => closeDialog(true)}
-          />
-          <Button
-            label={pending.cancelLabel ?? t("common.cancel")}
-            variant="plain"
-            onPress={() => closeDialog(false)}
-          />
-        </Dialog>
+        <Dialog
+          title={pending.title}
+          message={pending.message}
+          onClose={() => closeDialog(false)}
+          buttons={
+            <>
+              <Button
+                label={pending.confirmLabel}
+                variant={pending.isDestructive ? "danger" : "primary"}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                label={pending.cancelLabel ?? t("common.cancel")}
+                variant="plain"
+                onPress={() => closeDialog(false)}
+              />
+            </>
+          }
+        />
       )}
     </ConfirmationContext>
   );

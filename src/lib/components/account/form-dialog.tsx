@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
 import { Dialog } from "@/src/lib/components/dialog";
@@ -16,17 +15,20 @@ type Props = PropsWithChildren<{
 }>;
 
 /** A dialog around a form's fields. It stays open to show the request's progress or failure. */
-export function FormDialog({ submitLabel, form, onSubmit, children, ...dialogProps }: Props) {
+export function FormDialog({ submitLabel, form, onSubmit, ...dialogProps }: Props) {
   const { t } = useTranslation();
 
   return (
-    <Dialog isPersistent {...dialogProps}>
-      {children}
-      {!!form.formError && <Banner tone="error" message={form.formError} />}
-      <ButtonRow>
-        <Button variant="plain" label={t("common.cancel")} onPress={dialogProps.onClose} />
-        <Button label={submitLabel} isBusy={form.isSubmitting} onPress={onSubmit} />
-      </ButtonRow>
-    </Dialog>
+    <Dialog
+      isPersistent
+      {...dialogProps}
+      error={form.formError}
+      buttons={
+        <ButtonRow>
+          <Button variant="plain" label={t("common.cancel")} onPress={dialogProps.onClose} />
+          <Button label={submitLabel} isBusy={form.isSubmitting} onPress={onSubmit} />
+        </ButtonRow>
+      }
+    />
   );
 }

@@ -49,7 +49,7 @@ export function ProfileDetails({ profile }: Props) {
         <ListRow
           title={displayName}
           subtitle={email}
-          subtitleLineCount={2}
+          subtitleLineCount={4}
           leading={<Avatar userId={userId} displayName={displayName} size={52} />}
           trailing={
             <IconButton

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "@/src/lib/components/banner";
 import { Button } from "@/src/lib/components/button";
 import { Dialog } from "@/src/lib/components/dialog";
 import type { Confirmation } from "@/src/lib/contexts/confirmation-context";
@@ -21,7 +20,6 @@ export function RequestDialog<Data>({
   isDestructive,
   sendRequest,
   onSuccess,
-  children,
   ...dialogProps
 }: Props<Data>) {
   const { t } = useTranslation();
@@ -33,15 +31,19 @@ export function RequestDialog<Data>({
   }
 
   return (
-    <Dialog {...dialogProps}>
-      {children}
-      {!!formError && <Banner tone="error" message={formError} />}
-      <Button
-        variant={isDestructive ? "danger" : "primary"}
-        label={confirmLabel}
-        onPress={() => submitRequest(sendRequest, handleSuccess)}
-      />
-      <Button variant="plain" label={t("common.cancel")} onPress={dialogProps.onClose} />
-    </Dialog>
+    <Dialog
+      {...dialogProps}
+      error={formError}
+      buttons={
+        <>
+          <Button
+            variant={isDestructive ? "danger" : "primary"}
+            label={confirmLabel}
+            onPress={() => submitRequest(sendRequest, handleSuccess)}
+          />
+          <Button variant="plain" label={t("common.cancel")} onPress={dialogProps.onClose} />
+        </>
+      }
+    />
   );
 }

@@ -27,7 +27,14 @@ export function ShareCodeCard({ shareCode }: Props) {
 
   return (
     <Card background="brand" style={styles.card}>
-      <AppText role="heading" variant="caption" weight="semibold" color="onBrand" isCentered>
+      <AppText
+        role="heading"
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1.5}
+        color="onBrand"
+        isCentered
+      >
         {t("account.shareCode.title")}
       </AppText>
       <AppText
@@ -40,7 +47,13 @@ export function ShareCodeCard({ shareCode }: Props) {
       >
         {`${shareCode.slice(0, 4)} ${shareCode.slice(4)}`}
       </AppText>
-      <AppText variant="detail" color="onBrand" isCentered style={styles.description}>
+      <AppText
+        variant="detail"
+        maxFontSizeMultiplier={1.5}
+        color="onBrand"
+        isCentered
+        style={styles.description}
+      >
         {t("account.shareCode.description")}
       </AppText>
       <ButtonRow>

@@ -37,6 +37,15 @@ export function WordbookNameDialog({ currentName, suggestedName, onSubmit, onClo
     <Dialog
       title={t(isNew ? "wordbooks.newWordbook" : "wordbooks.nameDialog.renameTitle")}
       isPersistent
+      buttons={
+        <ButtonRow>
+          <Button label={t("common.cancel")} variant="plain" onPress={onClose} />
+          <Button
+            label={t(isNew ? "wordbooks.nameDialog.create" : "common.save")}
+            onPress={submitName}
+          />
+        </ButtonRow>
+      }
       onClose={onClose}
     >
       <TextField
@@ -51,13 +60,6 @@ export function WordbookNameDialog({ currentName, suggestedName, onSubmit, onClo
         onChangeText={setName}
         onSubmitEditing={submitName}
       />
-      <ButtonRow>
-        <Button label={t("common.cancel")} variant="plain" onPress={onClose} />
-        <Button
-          label={t(isNew ? "wordbooks.nameDialog.create" : "common.save")}
-          onPress={submitName}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }
