@@ -1,20 +1,22 @@
 import type { Page } from "playwright-core";
 import type { Harness } from "@/test/support/browser/harness";
 import { createI18n } from "@/src/lib/i18n/create-i18n";
+import { auditPage } from "./audit-page";
 import type { Variant } from "./options";
 import type { Scene } from "./scene";
 
 const SETTLE_INTERVAL = 300;
 const MAX_SETTLE_ATTEMPTS = 8;
 
-/** Writes `scene` to `path`. When the interaction fails, writes what was on screen and rejects. */
+/** Writes `scene` to `path`, also when it rejects because the interaction or the audit failed. */
 export async function captureScene(harness: Harness, scene: Scene, variant: Variant, path: string) {
   const device = await harness.openDevice({ ...scene, ...variant });
   const { language } = variant;
   try {
     await scene.interact?.({ ...device, harness, language, t: createI18n(language).t });
-  } finally {
     await waitUntilSettled(device.page);
+    await auditPage(device.page);
+  } finally {
     await device.page.screenshot({ path });
     await device.close();
   }

@@ -19,6 +19,8 @@ function openLink(account: "new" | "unconfirmed"): Step {
   };
 }
 
+const goOffline: Step = ({ setOffline }) => setOffline(true);
+
 const askForReset = [openLink("unconfirmed"), pressButton("account.link.noPassword")];
 
 export const scenes: Scene[] = [
@@ -81,7 +83,14 @@ export const scenes: Scene[] = [
   createScene("profile-password", "/profile", seedAccount, ({ page, t }) =>
     page.getByText(t("account.password.change")).click(),
   ),
-  createScene("profile-delete", "/profile", seedAccount, ({ page, t }) =>
-    page.getByText(t("account.profile.delete")).click(),
+  createScene("profile-delete", "/profile", seedAccount, pressButton("account.profile.delete")),
+  createScene(
+    "profile-delete-offline",
+    "/profile",
+    seedAccount,
+    pressButton("account.profile.delete"),
+    goOffline,
+    pressButton("account.profile.delete"),
+    ({ page }) => page.getByRole("dialog").getByRole("alert").waitFor(),
   ),
 ];

@@ -71,6 +71,7 @@ function createListScene(name: string, seed?: Seed, ...steps: Step[]): Scene {
 
 const openWeak = pressText("Weak");
 const openMenu = pressButton("common.menu");
+const deleteEntry = [openWeak, pressText("tentative"), pressButton("common.delete")];
 const openEditor = pressButton("wordbooks.detail.addWord");
 const openSearch = pressButton("wordbooks.detail.search");
 const openDeletedWords = [openWeak, openMenu, pressButton("wordbooks.deleted.title")];
@@ -109,11 +110,13 @@ export const scenes: Scene[] = [
     pressText(LONG_NAME),
     pressText(LONG_TEXT.headword),
   ),
+  createListScene("local-undo", seedLibrary, ...deleteEntry),
+  createListScene("local-undo-over-sheet", seedLibrary, ...deleteEntry, openMenu),
   createListScene(
-    "local-undo",
+    "local-undo-over-dialog",
     seedLibrary,
-    openWeak,
-    pressText("tentative"),
+    ...deleteEntry,
+    openMenu,
     pressButton("common.delete"),
   ),
   createListScene("local-delete", seedLibrary, openWeak, openMenu, pressButton("common.delete")),
