@@ -38,7 +38,7 @@ export default function WelcomeRoute() {
           <AppText role="heading" variant="title" color="onBrand" isCentered>
             {t("home.welcome.question")}
           </AppText>
-          <AppText variant="detail" color="onBrand" isCentered>
+          <AppText variant="detail" maxFontSizeMultiplier={1.5} color="onBrand" isCentered>
             {t("home.welcome.hint")}
           </AppText>
         </View>

@@ -19,8 +19,6 @@ function openLink(account: "new" | "unconfirmed"): Step {
   };
 }
 
-const goOffline: Step = ({ setOffline }) => setOffline(true);
-
 const askForReset = [openLink("unconfirmed"), pressButton("account.link.noPassword")];
 
 export const scenes: Scene[] = [
@@ -84,13 +82,4 @@ export const scenes: Scene[] = [
     page.getByText(t("account.password.change")).click(),
   ),
   createScene("profile-delete", "/profile", seedAccount, pressButton("account.profile.delete")),
-  createScene(
-    "profile-delete-offline",
-    "/profile",
-    seedAccount,
-    pressButton("account.profile.delete"),
-    goOffline,
-    pressButton("account.profile.delete"),
-    ({ page }) => page.getByRole("dialog").getByRole("alert").waitFor(),
-  ),
 ];

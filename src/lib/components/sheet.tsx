@@ -98,12 +98,7 @@ function MountedSheet({
           <View style={[styles.handle, { backgroundColor: palette.border }]} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText
-                role="heading"
-                variant="heading"
-                maxFontSizeMultiplier={1.4}
-                numberOfLines={3}
-              >
+              <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
                 {title}
               </AppText>
               {!!subtitle && (
