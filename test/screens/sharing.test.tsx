@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { deleteWordbook } from "@/src/lib/sync/remove-wordbook";
+import type { Role } from "@/protocol/roles";
+import { deleteWordbook, removeCloudCopy } from "@/src/lib/sync/remove-wordbook";
 import { backUpAll } from "@/src/lib/sync/transfer";
 import { createCloudApp } from "@/test/support/cloud-app";
 import { createOtherUser, SEED_PASSWORD, signUpUser } from "@/test/support/seed-accounts";
 import { seedSharedWordbook, seedWordbook } from "@/test/support/seed-wordbooks";
-import { fillField, pressButton } from "@/test/support/screen-actions";
+import { fillField, pressButton, pressRow } from "@/test/support/screen-actions";
 
 const CLOUD_ROUTES = ["/friends", "/shared-storage", "/transfer"];
 
@@ -160,6 +161,42 @@ describe("shared storage", () => {
 
     await screen.findByText("Weak is no longer shared with you.");
     expect(screen.queryByText(/^From Ken/)).toBeNull();
+  });
+
+  describe("a wordbook that is not downloaded", () => {
+    async function openRemoteMenu(role: Role) {
+      const { store, services, openApp } = await createCloudApp();
+      const shared = await seedSharedWordbook(store, services, role);
+      await store.dispatch(removeCloudCopy(shared.wordbookId));
+      await openApp("/shared-storage");
+      await pressRow("Weak");
+      return shared;
+    }
+
+    test("can be left by a member", async () => {
+      await openRemoteMenu("read");
+      await pressRow("Leave");
+      await pressButton("Leave");
+
+      expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
+    });
+
+    test("leaves the list on Leave when its grant is already revoked", async () => {
+      const { setYukiRole } = await openRemoteMenu("read");
+      await setYukiRole("none");
+      await pressRow("Leave");
+      await pressButton("Leave");
+
+      expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
+    });
+
+    test("can be deleted for everyone by its owner", async () => {
+      await openRemoteMenu("owner");
+      await pressRow("Delete for everyone");
+      await pressButton("Delete for everyone");
+
+      expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
+    });
   });
 });
 

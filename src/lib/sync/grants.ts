@@ -27,7 +27,10 @@ export function sendGrant(
       const list = await dispatch(callApi("listWordbooks", {}));
       if (list.error) return list;
       const summary = list.data.wordbooks.find(({ id }) => id === cloudId);
-      if (!summary) return createFailure("forbidden");
+      if (!summary) {
+        dispatch(invalidateQueries(["wordbooks"]));
+        return createFailure("forbidden");
+      }
 
       const body = { grantsVersion: summary.grantsVersion, grants: [grant] };
       const result = await dispatch(callApi("setGrants", { params: { id: cloudId }, body }));

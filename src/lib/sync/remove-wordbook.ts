@@ -26,7 +26,8 @@ export function deleteWordbook(wordbookId: string): AppThunk<Promise<RequestResu
   };
 }
 
-function leaveWordbook(cloudId: string): AppThunk<Promise<RequestResult>> {
+/** Gives up the user's access to `cloudId`, and removes this device's copy if there is one. */
+export function leaveWordbook(cloudId: string): AppThunk<Promise<RequestResult>> {
   return async (dispatch, getState) => {
     const userId = selectProfile(getState())?.userId;
     if (userId === undefined) return createFailure("signed_out");

@@ -9,6 +9,7 @@ import { useRequestErrorMessage } from "@/src/lib/hooks/use-request-error-messag
 import { useAppDispatch } from "@/src/lib/store/hooks";
 import { downloadWordbook } from "@/src/lib/sync/download-wordbook";
 import type { Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { RemoteWordbookMenu } from "./remote-wordbook-menu";
 import { RowButton } from "./row-button";
 import { useUpload } from "./use-upload";
 
@@ -67,6 +68,7 @@ export function RemoteWordbookRow({ summary }: { summary: WordbookSummary }) {
   const showToast = useToast();
   const getErrorMessage = useRequestErrorMessage();
   const [isDownloading, setIsDownloading] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { name, entryCount } = summary;
 
   async function downloadAndReport() {
@@ -79,19 +81,27 @@ export function RemoteWordbookRow({ summary }: { summary: WordbookSummary }) {
   }
 
   return (
-    <WordbookRow
-      wordbook={{ name, entryCount }}
-      description={describeMembers(t, summary)}
-      onPress={downloadAndReport}
-      trailing={
-        <RowButton
-          icon="cloud-download-outline"
-          label={t("sharing.storage.download")}
-          accessibilityLabel={t("sharing.storage.downloadWordbook", { name })}
-          isBusy={isDownloading}
-          onPress={downloadAndReport}
-        />
-      }
-    />
+    <>
+      <WordbookRow
+        wordbook={{ name, entryCount }}
+        description={describeMembers(t, summary)}
+        onPress={() => setIsMenuOpen(true)}
+        trailing={
+          <RowButton
+            icon="cloud-download-outline"
+            label={t("sharing.storage.download")}
+            accessibilityLabel={t("sharing.storage.downloadWordbook", { name })}
+            isBusy={isDownloading}
+            onPress={downloadAndReport}
+          />
+        }
+      />
+      <RemoteWordbookMenu
+        summary={summary}
+        isOpen={isMenuOpen}
+        onDownload={downloadAndReport}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
   );
 }
