@@ -1,17 +1,8 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { addMinutes } from "date-fns/addMinutes";
 import { startOfMinute } from "date-fns/startOfMinute";
-import { useSyncExternalStore } from "react";
-import { useServices } from "@/src/lib/contexts/services-context";
+import { usePeriodStart } from "./use-period-start";
 
-function subscribeToMinutes(onChange: () => void) {
-  const timer = setInterval(onChange, millisecondsInMinute);
-  return () => clearInterval(timer);
-}
-
-/** Returns the start of the current minute, and renders the caller again every minute. */
+/** Returns the start of the current minute, and renders the caller again when it changes. */
 export function useCurrentMinute(): number {
-  const { system } = useServices();
-  return useSyncExternalStore(subscribeToMinutes, () =>
-    startOfMinute(system.getCurrentTime()).getTime(),
-  );
+  return usePeriodStart({ getStart: startOfMinute, addUnits: addMinutes });
 }

@@ -1,32 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
-import { useCallback, useSyncExternalStore } from "react";
 
-import { useServices } from "@/src/lib/contexts/services-context";
+import { usePeriodStart } from "@/src/lib/hooks/use-period-start";
 
-/** Returns the start of the local day. It changes at midnight and on return to the foreground. */
+/** Returns the start of the local day, and renders the caller again when it changes. */
 export function useToday(): number {
-  const { system } = useServices();
-  const getToday = useCallback(() => startOfDay(system.getCurrentTime()).getTime(), [system]);
-
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      let timer: ReturnType<typeof setTimeout>;
-      function refreshDay() {
-        clearTimeout(timer);
-        const delay = addDays(getToday(), 1).getTime() - system.getCurrentTime();
-        timer = setTimeout(refreshDay, delay);
-        onChange();
-      }
-      refreshDay();
-      const unsubscribe = system.subscribeToForeground(refreshDay);
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    },
-    [getToday, system],
-  );
-
-  return useSyncExternalStore(subscribe, getToday);
+  return usePeriodStart({ getStart: startOfDay, addUnits: addDays });
 }
