@@ -1,13 +1,13 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { getGroupTitle } from "@/src/lib/components/source-labels";
+import { getGroupTitle, getLastScoreLabel } from "@/src/lib/components/source-labels";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useNextGroup } from "@/src/lib/hooks/use-next-group";
 import { useToday } from "@/src/lib/progress/use-today";
 import { useAppSelector } from "@/src/lib/store/hooks";
-import { selectDueCount, selectStreak } from "@/src/lib/store/progress-selectors";
+import { selectDueCount, selectLastScore, selectStreak } from "@/src/lib/store/progress-selectors";
 import { AppText } from "../app-text";
 import { Button } from "../button";
 import { Card } from "../card";
@@ -22,12 +22,17 @@ export function UpNextCard() {
   const hasLargeText = useHasLargeText();
   const today = useToday();
   const group = useNextGroup();
+  const lastScore = useAppSelector((state) => group && selectLastScore(state, "level", group.id));
   const streak = useAppSelector((state) => selectStreak(state, today));
   const dueCount = useAppSelector((state) => selectDueCount(state, today));
 
   if (!group) return null;
 
-  const details = [t("common.wordCount", { count: group.words.length })];
+  const details = [
+    lastScore === undefined
+      ? t("common.wordCount", { count: group.words.length })
+      : getLastScoreLabel(t, lastScore),
+  ];
   if (streak > 0) details.push(t("home.streak", { count: streak }));
 
   return (

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import type { TestRecord } from "@/protocol/progress";
+import { Badge } from "@/src/lib/components/badge";
 import { ListCard } from "@/src/lib/components/list-cell";
 import { ListRow } from "@/src/lib/components/list-row";
 import { ScoreRing } from "@/src/lib/components/score-ring";
@@ -37,6 +38,7 @@ export function RecentTestList() {
               leading={<ScoreRing percent={getScorePercent(record)} />}
               title={getTestTitle(t, record)}
               subtitle={`${score} · ${formatDateTime(record.takenAt)}`}
+              detail={<Badge label={t(`progress.tests.types.${record.type}`)} />}
             />
           );
         })}
