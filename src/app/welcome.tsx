@@ -35,7 +35,13 @@ export default function WelcomeRoute() {
       <Card background="brand" style={styles.hero}>
         {!hasLargeText && <CardRingIllustration width={isShortWindow ? 88 : 140} />}
         <View style={styles.heroText}>
-          <AppText role="heading" variant="title" color="onBrand" isCentered>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.3}
+            color="onBrand"
+            isCentered
+          >
             {t("home.welcome.question")}
           </AppText>
           <AppText variant="detail" maxFontSizeMultiplier={1.5} color="onBrand" isCentered>

@@ -72,7 +72,7 @@ export function Dialog({ title, message, error, buttons, onClose, isPersistent, 
               onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
               style={[styles.content, { paddingHorizontal }]}
             >
-              <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+              <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
                 {title}
               </AppText>
               {!!message && (

@@ -8,6 +8,9 @@ import { AppText } from "./app-text";
 import { CardRingIllustration } from "./card-ring-illustration";
 import { Icon, type IconName } from "./icon";
 
+/** Japanese messages break their lines at phrases, which large text would wrap a second time. */
+const PHRASE_BREAK_PATTERN = /([\u3000-\u9fff])\n(?=[^\n])/g;
+
 type Props = PropsWithChildren<{
   message: string;
   title?: string;
@@ -38,7 +41,7 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
       </View>
       <View style={styles.text}>
         {!!title && (
-          <AppText role="heading" variant="heading" isCentered>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} isCentered>
             {title}
           </AppText>
         )}
@@ -48,7 +51,7 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
           maxFontSizeMultiplier={1.5}
           isCentered
         >
-          {message}
+          {hasLargeText ? message.replace(PHRASE_BREAK_PATTERN, "$1") : message}
         </AppText>
       </View>
       {!!children && (
@@ -60,9 +63,9 @@ export function EmptyState({ message, title, icon, tone = "primary", children }:
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 16 },
-  fullWidth: { paddingHorizontal: 0, paddingVertical: 10 },
+  fullWidth: { padding: 12 },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: 100 },
-  text: { maxWidth: 320, gap: 6 },
+  text: { width: "100%", maxWidth: 320, gap: 6 },
   actions: { minWidth: 200, maxWidth: "100%", gap: 8 },
   stretched: { alignSelf: "stretch" },
 });

@@ -52,7 +52,7 @@ function Toast({ message, action, onHide, position }: Props) {
         { backgroundColor: palette.inverseSurface },
       ]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, action && styles.messageBeforeAction]}>
         <AppText
           maxFontSizeMultiplier={1.5}
           variant="detail"
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
   },
   passive: { pointerEvents: "none" },
   message: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  messageBeforeAction: { paddingRight: 0 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: 16 },
 });

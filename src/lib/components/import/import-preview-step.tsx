@@ -89,7 +89,7 @@ export function ImportPreviewStep({
   const footer = (
     <>
       {isMapped && errors.length > 0 && (
-        <AppText variant="caption" color="error" isCentered>
+        <AppText variant="caption" color="error" maxFontSizeMultiplier={1.4} isCentered>
           {t("importExport.preview.refusedNotice", { count: errors.length })}
         </AppText>
       )}

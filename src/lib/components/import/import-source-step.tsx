@@ -68,10 +68,10 @@ export function ImportSourceStep({ pastedText, onPastedTextChange, onRead }: Pro
         <View style={styles.introduction}>
           <IconTile icon="file-table-outline" size={52} />
           <View style={styles.text}>
-            <AppText role="heading" variant="label">
+            <AppText role="heading" variant="label" maxFontSizeMultiplier={1.5}>
               {t("importExport.source.heading")}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {t("importExport.source.description", { size: convertToMegabytes(MAX_FILE_BYTES) })}
             </AppText>
           </View>
