@@ -59,6 +59,7 @@ function PasteLinkDialog({ onOpenLink, onClose }: Props & { onClose: () => void 
         label={t("account.link.pasteLabel")}
         inputMode="url"
         enterKeyHint="go"
+        submitBehavior="submit"
         onSubmitEditing={submitLink}
         {...form.getFieldProps("code")}
       />
