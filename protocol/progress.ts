@@ -105,26 +105,44 @@ export function countRecords(progress: Progress): number {
   return progress.testRecords.length + progress.schedules.length + progress.dayCounters.length;
 }
 
-function mergeRecords<Item extends Progress[ProgressKind][number]>(records: Item[]): Item[] {
-  const recordsById = new Map<string, Item>();
-  for (const record of records) {
-    const stored = recordsById.get(record.id);
-    if (!stored || getRevision(record) > getRevision(stored)) recordsById.set(record.id, record);
+/** `stored` has unique ids. Only `incoming` is indexed, which keeps a small change cheap. */
+function mergeRecords<Item extends Progress[ProgressKind][number]>(
+  stored: Item[],
+  incoming: Item[],
+): Item[] {
+  if (incoming.length === 0) return stored;
+  const pickNewer = (current: Item | undefined, candidate: Item) =>
+    current && getRevision(current) >= getRevision(candidate) ? current : candidate;
+
+  const incomingById = new Map<string, Item>();
+  for (const record of incoming) {
+    incomingById.set(record.id, pickNewer(incomingById.get(record.id), record));
   }
-  return [...recordsById.values()];
+  const updated = stored.map((record) => {
+    const candidate = incomingById.get(record.id);
+    if (!candidate) return record;
+    incomingById.delete(record.id);
+    return pickNewer(record, candidate);
+  });
+  return updated.concat([...incomingById.values()]);
 }
 
-/** Merges `parts`, stored data first. Merging a part again changes nothing. */
-export function mergeAllProgress(parts: Progress[]): Progress {
+/** Merging `incoming` again changes nothing. */
+export function mergeProgress(stored: Progress, incoming: Progress): Progress {
   return {
-    testRecords: mergeRecords(parts.flatMap((part) => part.testRecords)),
-    schedules: mergeRecords(parts.flatMap((part) => part.schedules)),
-    dayCounters: mergeRecords(parts.flatMap((part) => part.dayCounters)),
+    testRecords: mergeRecords(stored.testRecords, incoming.testRecords),
+    schedules: mergeRecords(stored.schedules, incoming.schedules),
+    dayCounters: mergeRecords(stored.dayCounters, incoming.dayCounters),
   };
 }
 
-export function mergeProgress(stored: Progress, incoming: Progress): Progress {
-  return mergeAllProgress([stored, incoming]);
+/** Merges `parts`, stored data first. Each part may repeat an id. */
+export function mergeAllProgress(parts: Progress[]): Progress {
+  return mergeProgress(createEmptyProgress(), {
+    testRecords: parts.flatMap((part) => part.testRecords),
+    schedules: parts.flatMap((part) => part.schedules),
+    dayCounters: parts.flatMap((part) => part.dayCounters),
+  });
 }
 
 /** Splits `progress` into batches that merge back to it in any order. Empty progress has none. */

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import { createEmptyProgress, mergeProgress, type Progress } from "@/protocol/progress";
 
@@ -21,7 +21,9 @@ export const progressSlice = createSlice({
     progressLoaded: (_state, action: PayloadAction<ProgressState>) => action.payload,
     progressMerged(state, action: PayloadAction<Progress>) {
       // Merging the draft would create a proxy for every record.
-      state.records = mergeProgress(original(state.records) ?? state.records, action.payload);
+      const records = mergeProgress(original(state.records) ?? state.records, action.payload);
+      // Immer would otherwise search every record for drafts.
+      state.records = freeze(records);
     },
   },
 });
