@@ -7,14 +7,16 @@ type Props = {
   headword: string;
   variant?: TextVariant;
   isCentered?: boolean;
+  /** Lets a long press copy the text. */
+  isSelectable?: boolean;
 };
 
 /** An example sentence with its headword highlighted. */
-export function ExampleText({ example, headword, variant, isCentered }: Props) {
+export function ExampleText({ example, headword, variant, isCentered, isSelectable }: Props) {
   const range = findHeadwordRange(example, headword);
 
   return (
-    <AppText variant={variant} isCentered={isCentered}>
+    <AppText variant={variant} isCentered={isCentered} selectable={isSelectable}>
       {example.slice(0, range?.start)}
       {range && (
         <AppText variant={variant} weight="semibold" color="primary">

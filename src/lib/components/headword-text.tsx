@@ -14,10 +14,10 @@ function countLetterWidths(text: string) {
   return text.length + (text.match(/[mw]/gi)?.length ?? 0) / 2;
 }
 
-type Props = { headword: string };
+type Props = { headword: string; isSelectable?: boolean };
 
 /** A large centered headword, reduced in size until its longest word fits on one line. */
-export function HeadwordText({ headword }: Props) {
+export function HeadwordText({ headword, isSelectable }: Props) {
   const { width } = useWindowDimensions();
   const wordLengths = headword.split(" ").map((word) => countLetterWidths(word));
   const lineLength = Math.max(...wordLengths, countLetterWidths(headword) / MAX_LINE_COUNT);
@@ -30,6 +30,7 @@ export function HeadwordText({ headword }: Props) {
       variant="headword"
       maxFontSizeMultiplier={1}
       isCentered
+      selectable={isSelectable}
       style={{ fontSize, lineHeight: fontSize * 1.25, letterSpacing: fontSize * -0.02 }}
     >
       {headword}

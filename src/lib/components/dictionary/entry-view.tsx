@@ -53,7 +53,7 @@ export function EntryView({ entry }: Props) {
     >
       <Card style={styles.header}>
         {level && <Badge tone="primary" label={t("dictionary.entry.level", { level })} />}
-        <HeadwordText headword={entry.headword} />
+        <HeadwordText isSelectable headword={entry.headword} />
         <View style={styles.pronunciation}>
           {!!entry.ipa && (
             <AppText

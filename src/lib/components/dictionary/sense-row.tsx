@@ -36,7 +36,12 @@ export function SenseRow({ entry, sense, isSelected, onSelect }: Props) {
       {!!sense.example && (
         <Card background="background" style={[styles.example, hasLargeText && styles.wideExample]}>
           <View style={styles.exampleText}>
-            <ExampleText variant="detail" example={sense.example} headword={entry.headword} />
+            <ExampleText
+              isSelectable
+              variant="detail"
+              example={sense.example}
+              headword={entry.headword}
+            />
             {!!sense.exampleTranslation && (
               <AppText variant="caption" color="textSecondary">
                 {sense.exampleTranslation}

@@ -33,6 +33,7 @@ export function SynonymCard({ item }: Props) {
         <Card background="background" style={styles.example}>
           <View style={styles.exampleText}>
             <ExampleText
+              isSelectable
               variant={hasLargeText ? "detail" : "body"}
               example={item.example}
               headword={item.headword}

@@ -17,12 +17,14 @@ export function EntryDetails({ wordbook, entry }: Props) {
 
   return (
     <Card background="background">
-      <AppText variant="lead" weight="semibold">
+      <AppText selectable variant="lead" weight="semibold">
         {entry.meaning}
       </AppText>
-      {!!entry.example && <ExampleText example={entry.example} headword={entry.headword} />}
+      {!!entry.example && (
+        <ExampleText isSelectable example={entry.example} headword={entry.headword} />
+      )}
       {!!entry.note && (
-        <AppText variant="detail" color="textSecondary">
+        <AppText selectable variant="detail" color="textSecondary">
           {entry.note}
         </AppText>
       )}
