@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
 import { keyBy } from "es-toolkit";
 import type { LoadedWordbook, Wordbook, WordbookContent } from "@/src/lib/wordbooks/wordbook";
 
@@ -21,7 +21,8 @@ export const wordbooksSlice = createSlice({
     }),
     wordbookChanged(state, { payload: { wordbook, content } }: PayloadAction<LoadedWordbook>) {
       state.byId[wordbook.id] = wordbook;
-      state.contentsById[wordbook.id] = content;
+      // Immer would otherwise search every entry for drafts.
+      state.contentsById[wordbook.id] = freeze(content);
       delete state.loadErrorsById[wordbook.id];
     },
     wordbookRemoved(state, action: PayloadAction<string>) {

@@ -38,8 +38,8 @@ export function findWriteViolation(
   text: EntryText,
 ): RuleViolation | undefined {
   const key = getDeduplicationKey(text);
-  const otherEntries = entries.filter((entry) => entry.id !== entryId);
-  if (otherEntries.some((entry) => getDeduplicationKey(entry) === key)) return "duplicate";
-  const isRevival = otherEntries.length === entries.length;
-  return isRevival && entries.length >= MAX_ENTRY_COUNT ? "limit" : undefined;
+  const current = entries.find((entry) => entry.id === entryId);
+  if (current && getDeduplicationKey(current) === key) return undefined;
+  if (entries.some((entry) => getDeduplicationKey(entry) === key)) return "duplicate";
+  return !current && entries.length >= MAX_ENTRY_COUNT ? "limit" : undefined;
 }

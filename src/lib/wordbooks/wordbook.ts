@@ -114,7 +114,7 @@ export function getBaseVersion(wordbook: Wordbook): number {
 }
 
 /** Returns `undefined` for a former member. */
-export function findMemberName(wordbook: Wordbook, userId: string | undefined) {
+export function findMemberName(wordbook: Pick<Wordbook, "cloud">, userId: string | undefined) {
   return wordbook.cloud?.members.find((member) => member.userId === userId)?.displayName;
 }
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 import { Screen } from "@/src/lib/components/screen";
+import { FocusedStoreProvider } from "@/src/lib/components/shell/focused-store-provider";
 import { EntriesPlaceholder } from "@/src/lib/components/wordbooks/entries-placeholder";
 import { MissingWordbookScreen } from "@/src/lib/components/wordbooks/missing-wordbook-screen";
 import { WordbookDetail } from "@/src/lib/components/wordbooks/wordbook-detail";
@@ -10,6 +11,14 @@ import { useAppDispatch } from "@/src/lib/store/hooks";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 
 export default function WordbookRoute() {
+  return (
+    <FocusedStoreProvider>
+      <WordbookScreen />
+    </FocusedStoreProvider>
+  );
+}
+
+function WordbookScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const dispatch = useAppDispatch();
   const goBack = useGoBack();

@@ -35,6 +35,7 @@ export function EntryList({
   const palette = usePalette();
   const { moveEntry } = useEntryActions(wordbook.id);
   const { getAttribution } = useMemberNames(wordbook);
+  const lastIndex = entries.length - 1;
   const [isDragging, setIsDragging] = useState(false);
   // The list calls the builder API, but `PanGesture` names the hook API since gesture-handler 3.
   const panGesture = useMemo(() => Gesture.Pan().hitSlop(DRAG_AREA) as unknown as PanGesture, []);
@@ -57,11 +58,13 @@ export function EntryList({
           entry={item}
           attribution={getAttribution(item)}
           isFirst={index === 0}
-          isLast={index === entries.length - 1}
+          isLast={index === lastIndex}
           hasDragHandle={isReorderable}
           onPress={onEntryPress}
         />
       )}
+      // Keeps unchanged cells from rendering when `data` changes.
+      strictMode
       windowSize={3}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
