@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
-import { ListCell } from "@/src/lib/components/list-cell";
 import { Screen } from "@/src/lib/components/screen";
 import { ScrollableBody } from "@/src/lib/components/scrollable-body";
 import { SearchField } from "@/src/lib/components/search-field";
@@ -59,9 +58,7 @@ export default function SynonymSetsRoute() {
           data={sets}
           keyExtractor={(set) => set.id}
           renderItem={({ item, index }) => (
-            <ListCell isFirst={index === 0} isLast={index === sets.length - 1}>
-              <SynonymSetRow set={item} />
-            </ListCell>
+            <SynonymSetRow set={item} isFirst={index === 0} isLast={index === sets.length - 1} />
           )}
         />
       )}

@@ -1,6 +1,7 @@
+import { mapValues } from "es-toolkit";
 import { Children, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import type { ColorName } from "@/src/lib/theme/palette";
 import {
   JAPANESE_FONTS,
@@ -27,19 +28,18 @@ export function AppText({
   children,
   ...textProps
 }: Props) {
-  const palette = usePalette();
-  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
-  const variantStyle = {
-    fontSize,
-    lineHeight,
-    fontFamily: LATIN_FONTS[weight],
-    color: palette[color],
-  };
+  const colorStyles = useColorStyles();
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
-      style={[styles.text, variantStyle, isCentered && styles.centered, style]}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      style={[
+        variantStyles[variant],
+        latinFontStyles[weight],
+        colorStyles.text[color],
+        isCentered && styles.centered,
+        style,
+      ]}
       {...textProps}
     >
       {Children.map(children, (child) => applyJapaneseFont(child, weight))}
@@ -55,14 +55,24 @@ function applyJapaneseFont(child: ReactNode, weight: FontWeight): ReactNode {
     index % 2 === 0 ? (
       run
     ) : (
-      <Text key={index} style={{ fontFamily: JAPANESE_FONTS[weight] }}>
+      <Text key={index} style={japaneseFontStyles[weight]}>
         {run}
       </Text>
     ),
   );
 }
 
+const variantStyles = StyleSheet.create(
+  mapValues(TEXT_VARIANTS, ({ fontSize, lineHeight }) => ({
+    fontSize,
+    lineHeight,
+    includeFontPadding: false,
+  })),
+);
+const latinFontStyles = StyleSheet.create(mapValues(LATIN_FONTS, (fontFamily) => ({ fontFamily })));
+const japaneseFontStyles = StyleSheet.create(
+  mapValues(JAPANESE_FONTS, (fontFamily) => ({ fontFamily })),
+);
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
   centered: { textAlign: "center" },
 });

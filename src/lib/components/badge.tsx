@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import { TONE_COLORS, type Tone } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -11,11 +11,11 @@ type Props = {
 };
 
 export function Badge({ label, tone = "neutral", icon }: Props) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: palette[background] }]}>
+    <View style={[styles.badge, colorStyles.background[background]]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       <AppText variant="tag" color={foreground} style={styles.label}>
         {label}

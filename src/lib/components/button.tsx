@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles, usePalette } from "@/src/lib/contexts/theme-context";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from "@/src/lib/theme/metrics";
 import type { ColorName } from "@/src/lib/theme/palette";
@@ -51,6 +51,7 @@ export function Button({
   style,
 }: Props) {
   const palette = usePalette();
+  const colorStyles = useColorStyles();
   const hasLargeText = useHasLargeText();
   const [isWaiting, setIsWaiting] = useState(false);
   // A second tap can arrive before `isWaiting` has rendered.
@@ -84,7 +85,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        background && { backgroundColor: palette[background] },
+        background && colorStyles.background[background],
         style,
       ]}
     >

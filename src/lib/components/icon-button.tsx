@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import { MIN_TOUCH_SIZE } from "@/src/lib/theme/metrics";
 import type { ColorName } from "@/src/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
@@ -27,7 +27,7 @@ export function IconButton({
   isDisabled,
   style,
 }: Props) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
 
   return (
     <Touchable
@@ -36,8 +36,8 @@ export function IconButton({
       onPress={onPress}
       style={[
         styles.button,
-        { width: size, height: size, borderRadius: size / 2 },
-        background && { backgroundColor: palette[background] },
+        size !== MIN_TOUCH_SIZE && { width: size, height: size, borderRadius: size / 2 },
+        background && colorStyles.background[background],
         isDisabled && styles.disabled,
         style,
       ]}
@@ -48,6 +48,12 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center" },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   disabled: { opacity: 0.4 },
 });

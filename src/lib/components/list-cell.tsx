@@ -1,25 +1,26 @@
 import { Children, isValidElement, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import { RADIUS } from "@/src/lib/theme/metrics";
 
-type Props = PropsWithChildren<{ isFirst: boolean; isLast: boolean }>;
+export type CellPosition = { isFirst: boolean; isLast: boolean };
 
 /** One row's slice of a card, so that the rows of a virtualized list look like a single card. */
-export function ListCell({ isFirst, isLast, children }: Props) {
-  const palette = usePalette();
+export function useListCellStyle({ isFirst, isLast }: CellPosition) {
+  const colorStyles = useColorStyles();
 
-  return (
-    <View
-      style={[
-        { backgroundColor: palette.surface, borderColor: palette.divider },
-        isFirst && styles.first,
-        isLast ? styles.last : styles.divided,
-      ]}
-    >
-      {children}
-    </View>
-  );
+  return [
+    colorStyles.background.surface,
+    colorStyles.border.divider,
+    isFirst && styles.first,
+    isLast ? styles.last : styles.divided,
+  ];
+}
+
+/** Wraps content that takes no `style` in a slice of a card. */
+export function ListCell({ children, ...position }: PropsWithChildren<CellPosition>) {
+  const style = useListCellStyle(position);
+  return <View style={style}>{children}</View>;
 }
 
 /** A short list: one card with a divider between its children. */

@@ -4,9 +4,9 @@ import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import type { ColorName } from "@/src/lib/theme/palette";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
-import { Touchable } from "./touchable";
+import { RowFrame, type RowFrameProps } from "./row-frame";
 
-type Props = {
+type Props = RowFrameProps & {
   title: ReactNode;
   subtitle?: ReactNode;
   titleColor?: ColorName;
@@ -15,12 +15,7 @@ type Props = {
   leading?: ReactNode;
   /** Non-interactive content, such as a badge: after the text, or below it with large text. */
   detail?: ReactNode;
-  /** Controls beside the pressable area, where screen readers can reach them. */
-  trailing?: ReactNode;
   hasChevron?: boolean;
-  accessibilityLabel?: string;
-  onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function ListRow({
@@ -30,16 +25,13 @@ export function ListRow({
   subtitleLineCount,
   leading,
   detail,
-  trailing,
   hasChevron,
-  accessibilityLabel,
-  onPress,
-  onLongPress,
+  ...frameProps
 }: Props) {
   const hasLargeText = useHasLargeText();
-  const contentStyle = [styles.content, !!trailing && styles.contentBeforeTrailing];
-  const content = (
-    <>
+
+  return (
+    <RowFrame {...frameProps}>
       {leading}
       <View style={styles.text}>
         <AppText variant="label" color={titleColor} numberOfLines={subtitleLineCount && 2}>
@@ -54,41 +46,11 @@ export function ListRow({
       </View>
       {!hasLargeText && detail}
       {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
-    </>
-  );
-
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
-    </View>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  content: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-  },
-  contentBeforeTrailing: { paddingRight: 4 },
   text: { flex: 1 },
   stackedDetail: { alignItems: "flex-start", paddingTop: 4 },
-  trailing: { flexDirection: "row", alignItems: "center", paddingRight: 8 },
 });

@@ -11,7 +11,7 @@ type Props = AppTextInputProps & {
   onChangeText: (text: string) => void;
 };
 
-export function SearchField(inputProps: Props) {
+export function SearchField({ onChangeText, ...inputProps }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
 
@@ -25,6 +25,7 @@ export function SearchField(inputProps: Props) {
         enterKeyHint="search"
         spellCheck={false}
         maxFontSizeMultiplier={1.5}
+        onChangeText={onChangeText}
         {...inputProps}
       />
       {inputProps.value !== "" && (
@@ -32,7 +33,7 @@ export function SearchField(inputProps: Props) {
           icon="close-circle"
           label={t("common.clearSearch")}
           color="textSecondary"
-          onPress={() => inputProps.onChangeText("")}
+          onPress={() => onChangeText("")}
         />
       )}
     </View>

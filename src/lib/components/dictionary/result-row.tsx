@@ -6,13 +6,15 @@ import { selectDictionaryLanguage } from "@/src/lib/store/dictionary-slice";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { AppText } from "../app-text";
 import { Badge } from "../badge";
+import { useListCellStyle, type CellPosition } from "../list-cell";
 import { ListRow } from "../list-row";
 import { AddToWordbookButton } from "../wordbooks/add-to-wordbook-button";
 import { useOpenEntry } from "./use-open-entry";
 
-type Props = { entry: DictionaryEntry; searchKey: string };
+type Props = CellPosition & { entry: DictionaryEntry; searchKey: string };
 
-export function ResultRow({ entry, searchKey }: Props) {
+export function ResultRow({ entry, searchKey, isFirst, isLast }: Props) {
+  const cellStyle = useListCellStyle({ isFirst, isLast });
   const openEntry = useOpenEntry();
   const language = useAppSelector(selectDictionaryLanguage);
   const { headword, toeicWordId = "" } = entry;
@@ -35,6 +37,7 @@ export function ResultRow({ entry, searchKey }: Props) {
       detail={level && <Badge label={String(level)} />}
       trailing={sense && <AddToWordbookButton item={convertSenseToItem(entry, sense)} />}
       onPress={() => openEntry(headword)}
+      style={cellStyle}
     />
   );
 }

@@ -7,7 +7,6 @@ import {
 } from "@/src/lib/content/dictionary/search-dictionary";
 import { AppText } from "../app-text";
 import { ErrorState } from "../error-state";
-import { ListCell } from "../list-cell";
 import { LoadingState } from "../loading-state";
 import { SearchResultList } from "../search-result-list";
 import { MissingWord } from "./missing-word";
@@ -45,11 +44,13 @@ export function SearchResults({ query }: Props) {
       searchKey={searchKey}
       data={entries}
       keyExtractor={({ headword }) => headword}
-      keyboardDismissMode="on-drag"
       renderItem={({ item, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
-          <ResultRow entry={item} searchKey={searchKey} />
-        </ListCell>
+        <ResultRow
+          entry={item}
+          searchKey={searchKey}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+        />
       )}
       ListFooterComponent={
         entries.length === MAX_RESULT_COUNT ? (

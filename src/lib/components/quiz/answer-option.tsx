@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "@/src/lib/contexts/theme-context";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import { RADIUS } from "@/src/lib/theme/metrics";
 import { AppText } from "../app-text";
 import { Icon } from "../icon";
@@ -26,7 +26,7 @@ type Props = {
 
 export function AnswerOption({ text, nuance, translation, state, onPress }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   const colors = STATE_COLORS[state];
   const isGraded = state === "correct" || state === "incorrect";
   const spokenParts = [text, nuance, translation, isGraded && t(`quiz.run.${state}`)];
@@ -39,7 +39,8 @@ export function AnswerOption({ text, nuance, translation, state, onPress }: Prop
       onPress={onPress}
       style={[
         styles.option,
-        { backgroundColor: palette[colors.background], borderColor: palette[colors.border] },
+        colorStyles.background[colors.background],
+        colorStyles.border[colors.border],
       ]}
     >
       <View style={styles.content}>

@@ -5,15 +5,17 @@ import type { PopulatedSynonymSet } from "@/src/lib/content/synonyms";
 import { useHasLargeText } from "@/src/lib/hooks/use-has-large-text";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { selectLastScore } from "@/src/lib/store/progress-selectors";
+import { useListCellStyle, type CellPosition } from "../list-cell";
 import { ListRow } from "../list-row";
 import { ScoreRing } from "../score-ring";
 
-type Props = { set: PopulatedSynonymSet };
+type Props = CellPosition & { set: PopulatedSynonymSet };
 
-export function SynonymSetRow({ set }: Props) {
+export function SynonymSetRow({ set, isFirst, isLast }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const hasLargeText = useHasLargeText();
+  const cellStyle = useListCellStyle({ isFirst, isLast });
   const percent = useAppSelector((state) => selectLastScore(state, "synonym", set.id));
   const headwords = set.items.map((item) => item.headword).join(", ");
   const score = getLastScoreLabel(t, percent);
@@ -27,6 +29,7 @@ export function SynonymSetRow({ set }: Props) {
       leading={<ScoreRing percent={percent} />}
       hasChevron={!hasLargeText}
       onPress={() => router.navigate(`/synonyms/${set.id}`)}
+      style={cellStyle}
     />
   );
 }

@@ -60,10 +60,10 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
 
   /** Resolves to whether the draft is saved. */
   async function saveDraft(): Promise<boolean> {
-    setIsSubmitted(true);
     const errors = getDraftErrors(t, draft, true);
     const invalidField = TEXT_FIELDS.find((field) => errors[field]);
     if (invalidField) {
+      setIsSubmitted(true);
       fieldsRef.current?.focusField(invalidField);
       return false;
     }

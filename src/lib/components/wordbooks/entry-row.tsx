@@ -1,15 +1,15 @@
 import { compact } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { Badge } from "@/src/lib/components/badge";
 import { Icon } from "@/src/lib/components/icon";
-import { ListCell } from "@/src/lib/components/list-cell";
+import { useListCellStyle, type CellPosition } from "@/src/lib/components/list-cell";
 import { ListRow } from "@/src/lib/components/list-row";
 import { SpeakButton } from "@/src/lib/components/speak-button";
 import { Touchable } from "@/src/lib/components/touchable";
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from "@/src/lib/theme/metrics";
+import { MIN_TOUCH_SIZE } from "@/src/lib/theme/metrics";
 import { convertEntryToItem } from "@/src/lib/wordbooks/entry-item";
 import type { Entry } from "@/src/lib/wordbooks/wordbook";
 
@@ -17,12 +17,10 @@ export const DRAG_HANDLE_WIDTH = MIN_TOUCH_SIZE;
 /** Unlike `onPressIn`, a long press never fires after the release, when no drag could end. */
 const DRAG_DELAY_MS = 10;
 
-type Props = {
+type Props = CellPosition & {
   entry: Entry;
   /** Such as "edited by Ken". */
   attribution?: string;
-  isFirst: boolean;
-  isLast: boolean;
   hasDragHandle: boolean;
   onPress: (entry: Entry) => void;
 };
@@ -36,27 +34,25 @@ export const EntryRow = memo(function EntryRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
+  const cellStyle = useListCellStyle({ isFirst, isLast });
 
   return (
-    <ListCell isFirst={isFirst} isLast={isLast}>
-      <View style={hasDragHandle && styles.indented}>
-        <ListRow
-          title={entry.headword}
-          subtitle={compact([entry.meaning, attribution]).join(" · ")}
-          subtitleLineCount={2}
-          detail={
-            entry.hasConflict ? (
-              <Badge tone="warning" label={t("wordbooks.entry.conflict")} />
-            ) : (
-              entry.isPending && <Badge label={t("wordbooks.entry.pending")} />
-            )
-          }
-          trailing={<SpeakButton item={convertEntryToItem(entry)} />}
-          onPress={() => onPress(entry)}
-        />
-      </View>
-      {hasDragHandle && <DragHandle entry={entry} onPress={onPress} />}
-    </ListCell>
+    <ListRow
+      title={entry.headword}
+      subtitle={compact([entry.meaning, attribution]).join(" · ")}
+      subtitleLineCount={2}
+      handle={hasDragHandle && <DragHandle entry={entry} onPress={onPress} />}
+      detail={
+        entry.hasConflict ? (
+          <Badge tone="warning" label={t("wordbooks.entry.conflict")} />
+        ) : (
+          entry.isPending && <Badge label={t("wordbooks.entry.pending")} />
+        )
+      }
+      trailing={<SpeakButton item={convertEntryToItem(entry)} />}
+      onPress={() => onPress(entry)}
+      style={cellStyle}
+    />
   );
 });
 
@@ -80,11 +76,8 @@ function DragHandle({ entry, onPress }: Pick<Props, "entry" | "onPress">) {
 }
 
 const styles = StyleSheet.create({
-  indented: { paddingLeft: DRAG_HANDLE_WIDTH - SCREEN_MARGIN },
   dragHandle: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
+    alignSelf: "stretch",
     width: DRAG_HANDLE_WIDTH,
     alignItems: "center",
     justifyContent: "center",

@@ -10,5 +10,6 @@ const getSearchText = weakMapMemoize((entry: EntryText) =>
 /** Returns the entries whose headword, meaning or note contains `query`, in their order. */
 export function searchEntries<Entry extends EntryText>(entries: Entry[], query: string): Entry[] {
   const key = normalizeText(query);
-  return key ? entries.filter((entry) => getSearchText(entry).includes(key)) : entries;
+  // An empty query also fills the cache, before the first keystroke needs it.
+  return entries.filter((entry) => getSearchText(entry).includes(key));
 }

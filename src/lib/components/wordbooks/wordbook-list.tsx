@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ListCell } from "@/src/lib/components/list-cell";
-import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
+import { LIST_CONTENT_STYLE, LIST_OVERRIDE_PROPS } from "@/src/lib/components/screen";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { loadEntries } from "@/src/lib/store/wordbook-thunks";
 import { selectNotices } from "@/src/lib/sync/notices";
@@ -34,6 +34,7 @@ export function WordbookList({ wordbooks }: Props) {
       <FlashList
         data={wordbooks}
         keyExtractor={(wordbook) => wordbook.id}
+        overrideProps={LIST_OVERRIDE_PROPS}
         contentContainerStyle={LIST_CONTENT_STYLE}
         // A new wordbook is inserted at the top and must not stay scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
