@@ -14,8 +14,9 @@ export default function StudyRoute() {
   const [, setLastStudiedGroupId] = useSetting("lastStudiedGroupId");
 
   useEffect(() => {
-    if (scope === "level" && findGroup(id)) setLastStudiedGroupId(id);
-  }, [scope, id, setLastStudiedGroupId]);
+    // With `index`, the dictionary opened one word's card, which must not change "Up next".
+    if (scope === "level" && index === undefined && findGroup(id)) setLastStudiedGroupId(id);
+  }, [scope, id, index, setLastStudiedGroupId]);
 
   return (
     <WordSourceLoader helpKey="study.help.cards" requiresWords>

@@ -1,8 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
+import { router } from "expo-router";
 import { findGroup } from "@/src/lib/content/words";
 import { updateSettings } from "@/src/lib/store/settings-slice";
 import { renderApp } from "@/test/support/render-app";
+import { pressControl } from "@/test/support/screen-actions";
 import { createGroupSource, takeTest } from "@/test/support/study-device";
 
 const MINUTE_MS = 60_000;
@@ -43,6 +45,15 @@ describe("Home", () => {
     await openAfterTest({ missCount: 5 });
 
     expect(await screen.findByText("Last score 75% · 1-day streak")).toBeVisible();
+  });
+
+  test("keeps its next group after a link to one word's card in another level", async () => {
+    await openAfterTest();
+    await act(() => router.navigate("/study?scope=level&id=500-6&index=3"));
+
+    await pressControl("Back");
+
+    expect(await screen.findByText("600 – Group 2")).toBeVisible();
   });
 
   test("marks the target level", async () => {
