@@ -1,10 +1,13 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
+import { millisecondsInWeek } from "date-fns/constants";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/src/lib/components/quiz/double-tap-guard";
+import { findGroup } from "@/src/lib/content/words";
 import { addEntries } from "@/src/lib/store/entry-thunks";
 import { updateSettings } from "@/src/lib/store/settings-slice";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
 import { createFakeServices } from "@/test/fakes/services";
 import { renderApp } from "@/test/support/render-app";
+import { createGroupSource, takeTest } from "@/test/support/study-device";
 import { seedStorage } from "@/test/support/seed-storage";
 
 const GROUP_ROUTE = "/test/setup?scope=level&id=600-1";
@@ -177,6 +180,24 @@ describe("result", () => {
 
     expect(screen.getByText("67%")).toBeVisible();
     expect(screen.getByText("Missed words · 1")).toBeVisible();
+  });
+
+  test("a review counts the due words that did not fit into it", async () => {
+    await renderApp({
+      route: "/test/setup?scope=review&id=today",
+      seed(store, { system }) {
+        for (const id of ["600-1", "600-2"]) takeTest(store, createGroupSource(findGroup(id)));
+        system.advanceTime(millisecondsInWeek);
+      },
+    });
+    await pressAfterTapGuard("Start");
+
+    for (let index = 0; index < 20; index += 1) {
+      await pressAfterTapGuard("I don’t know");
+      await pressAfterTapGuard(/^(Next|See result)$/);
+    }
+
+    expect(await screen.findByText("20 more words are due")).toBeVisible();
   });
 
   test("Retry missed asks one missed word with choices from the whole wordbook", async () => {

@@ -15,6 +15,7 @@ import { Banner } from "../banner";
 import { Button } from "../button";
 import { ListCell } from "../list-cell";
 import { ListRow } from "../list-row";
+import { RemainingReviewBanner } from "../progress/remaining-review-banner";
 import { LIST_CONTENT_STYLE, Screen } from "../screen";
 import { Section } from "../section";
 import { SpeakButton } from "../speak-button";
@@ -41,6 +42,7 @@ export function QuizSummary({ source, result }: Props) {
         ListHeaderComponent={
           <View style={styles.header}>
             <ScoreCard title={source.title} result={result} />
+            {source.scope === "review" && <RemainingReviewBanner />}
             {hasMisses ? (
               <Section title={t("quiz.result.missedWords", { count: missedItems.length })} />
             ) : (
