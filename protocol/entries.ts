@@ -60,6 +60,8 @@ export const wordbookEntrySchema = savedTextSchema.extend({
   /** The last text write or, if `deleted`, the deletion. A move changes neither field. */
   updatedAt: z.string(),
   updatedBy: z.string().optional(),
+  /** Present once the text has been written again after its creation. */
+  isEdited: z.boolean().optional(),
   deleted: z.boolean(),
   /** The wordbook version of the last change of any kind. */
   version: z.number(),

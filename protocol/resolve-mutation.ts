@@ -123,6 +123,7 @@ function resolveUpsert(
       createdBy: entry ? entry.createdBy : commit.userId,
       updatedAt,
       updatedBy: commit.userId,
+      isEdited: entry ? true : undefined,
       deleted: false,
       version: commit.version,
       hasConflict: conflict !== undefined,

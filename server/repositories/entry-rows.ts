@@ -13,6 +13,7 @@ type Row = Selectable<Tables["entries"]>;
 export type EntryRow = Omit<Row, "wordbook_id" | "updated_at" | "live_key" | "last_write"> & {
   updated_at: string;
   is_deleted: boolean;
+  is_edited: boolean;
   last_write?: Row["last_write"];
 };
 
@@ -20,7 +21,8 @@ export type EntryRow = Omit<Row, "wordbook_id" | "updated_at" | "live_key" | "la
 export const PUBLIC_COLUMNS = sql.raw(`
   id, source, source_id, headword, meaning, example, note, position, created_by, updated_by,
   to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as updated_at,
-  live_key is null as is_deleted, version, conflict, replacements
+  live_key is null as is_deleted, version, conflict, replacements,
+  last_write -> 'previousText' is not null as is_edited
 `);
 export const STORED_COLUMNS = sql`${PUBLIC_COLUMNS}, last_write`;
 
@@ -43,6 +45,7 @@ export function toEntry(row: EntryRow, wordbookId: string): StoredEntry {
     createdBy: row.created_by ?? undefined,
     updatedAt: row.updated_at,
     updatedBy: row.updated_by ?? undefined,
+    isEdited: row.is_edited || undefined,
     deleted: row.is_deleted,
     version: row.version,
     hasConflict: row.conflict !== null,

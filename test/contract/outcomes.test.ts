@@ -41,6 +41,12 @@ describeContract((backend) => {
       });
     });
 
+    test("marks an entry that its creator edited", async () => {
+      await wordbook.editEntry(owner, "暫定的な");
+
+      expect(await wordbook.getEntry()).toMatchObject({ isEdited: true });
+    });
+
     test("applies an older timestamp to an entry that is not concurrently changed", async () => {
       await wordbook.editEntry(owner, "first", { updatedAt: getTimeAt(9) });
 

@@ -41,6 +41,15 @@ describe("editor role", () => {
     expect(screen.getByText("子会社 · added by Mio")).toBeOnTheScreen();
   });
 
+  test("attributes a member's edit of their own word as an edit", async () => {
+    const { ken, openApp } = await createSharedWordbook("edit");
+    await ken.editMeaning("itinerary", "旅行日程表");
+    await ken.sync();
+    await openApp();
+
+    expect(await screen.findByText("旅行日程表 · edited by Ken")).toBeOnTheScreen();
+  });
+
   test("marks an offline change as pending", async () => {
     const { yuki, services, openApp } = await createSharedWordbook("edit");
     await yuki.addEntry("outstanding", "未払いの");

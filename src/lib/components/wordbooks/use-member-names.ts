@@ -15,10 +15,10 @@ export function useMemberNames({ cloud }: Wordbook) {
   }
 
   /** Such as "edited by Ken". The user's own changes have none. */
-  function getAttribution({ createdBy, updatedBy, hasConflict }: Entry) {
+  function getAttribution({ updatedBy, isEdited, hasConflict }: Entry) {
     if (!cloud || hasConflict || updatedBy === accountId) return undefined;
     const name = getMemberName(updatedBy, { isInSentence: true });
-    return t(`wordbooks.entry.${createdBy === updatedBy ? "addedBy" : "editedBy"}`, { name });
+    return t(`wordbooks.entry.${isEdited ? "editedBy" : "addedBy"}`, { name });
   }
 
   return { accountId, getMemberName, getAttribution };
