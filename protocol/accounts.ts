@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { createRequiredTextSchema, createStringSchema, isStorableText } from "./fields";
+import { createRequiredTextSchema, createStringSchema, idSchema, isStorableText } from "./fields";
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_EMAIL_LENGTH,
@@ -45,14 +45,25 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const signUpRequestSchema = z.object({
+/** `previousUserId` is the account whose data the device shows before the sign-in. */
+const sessionRequestSchema = z.object({ previousUserId: idSchema.optional() });
+
+export const signUpRequestSchema = sessionRequestSchema.extend({
   email: emailSchema,
   password: newPasswordSchema,
   displayName: displayNameSchema.optional(),
   locale: localeSchema.optional(),
 });
-export const logInRequestSchema = z.object({ email: emailSchema, password: passwordSchema });
-export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
+export const logInRequestSchema = sessionRequestSchema.extend({
+  email: emailSchema,
+  password: passwordSchema,
+});
+export const sessionSchema = z.object({
+  token: z.string(),
+  profile: profileSchema,
+  /** The request's `previousUserId`, if no such account exists. */
+  missingUserId: z.string().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 export const magicLinkRequestSchema = z.object({
@@ -65,7 +76,7 @@ export const inspectCodeResponseSchema = z.object({
   /** Verifying without the account's password would reset the unconfirmed account. */
   needsPassword: z.boolean(),
 });
-export const verifyCodeRequestSchema = z.object({
+export const verifyCodeRequestSchema = sessionRequestSchema.extend({
   code: magicCodeSchema,
   password: passwordSchema.optional(),
 });

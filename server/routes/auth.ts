@@ -18,7 +18,7 @@ import { revokeAccess } from "../services/accounts";
 import type { Context, Handlers } from "./handlers";
 
 export const authHandlers = {
-  async signUp({ body: { email, password, displayName, locale } }, context) {
+  async signUp({ body: { email, password, displayName, locale, previousUserId } }, context) {
     if (await findUser(context.database, "email", email)) throw new ProtocolError("email_taken");
     const passwordHash = await hashPassword(password);
     // The mail goes first, so that an SMTP outage leaves no account and the request can be retried.
@@ -27,11 +27,11 @@ export const authHandlers = {
     return context.database.transaction().execute(async (transaction) => {
       const user = await insertUser(transaction, { email, displayName, passwordHash });
       if (!user) throw new ProtocolError("email_taken");
-      return createSession(transaction, user);
+      return createSession(transaction, user, { previousUserId });
     });
   },
 
-  async logIn({ body: { email, password } }, { database }) {
+  async logIn({ body: { email, password, previousUserId } }, { database }) {
     const passwordHash = (await findUser(database, "email", email))?.password_hash;
     const isCorrect = await verifyPassword(password, passwordHash);
     if (!isCorrect) throw new ProtocolError("invalid_credentials");
@@ -41,7 +41,7 @@ export const authHandlers = {
       // The password can have changed while it was being verified.
       if (!user || user.password_hash !== passwordHash)
         throw new ProtocolError("invalid_credentials");
-      return createSession(transaction, user);
+      return createSession(transaction, user, { previousUserId });
     });
   },
 
@@ -56,7 +56,7 @@ export const authHandlers = {
     return { email, needsPassword: user !== undefined && needsPassword(user, session) };
   },
 
-  verifyCode: ({ body: { code, password } }, { database, session }) =>
+  verifyCode: ({ body: { code, password, previousUserId } }, { database, session }) =>
     database.transaction().execute(async (transaction) => {
       const email = await getMagicCodeEmail(transaction, code);
       const isNewAccount = (await insertUser(transaction, { email })) !== undefined;
@@ -73,7 +73,10 @@ export const authHandlers = {
         throw new ProtocolError("wrong_password");
       }
       const confirmedUser = await updateUser(transaction, user.id, { is_email_confirmed: true });
-      const newSession = await createSession(transaction, confirmedUser, { isFromMagicLink: true });
+      const newSession = await createSession(transaction, confirmedUser, {
+        previousUserId,
+        isFromMagicLink: true,
+      });
       return { ...newSession, isNewAccount, wasAccountReset };
     }),
 
@@ -87,8 +90,21 @@ async function sendMagicLink({ database, mailer }: Context, mail: Omit<MagicLink
   await mailer.sendMagicLink({ ...mail, code: await insertMagicCode(database, mail.email) });
 }
 
-async function createSession(database: Database, user: User, options = { isFromMagicLink: false }) {
-  return { token: await insertToken(database, user.id, options), profile: toProfile(user) };
+async function createSession(
+  database: Database,
+  user: User,
+  {
+    previousUserId,
+    isFromMagicLink = false,
+  }: { previousUserId?: string; isFromMagicLink?: boolean },
+) {
+  const isMissing =
+    previousUserId !== undefined && !(await findUser(database, "id", previousUserId));
+  return {
+    token: await insertToken(database, user.id, { isFromMagicLink }),
+    profile: toProfile(user),
+    missingUserId: isMissing ? previousUserId : undefined,
+  };
 }
 
 /** Whoever created an unconfirmed account may not be the owner of its e-mail address. */

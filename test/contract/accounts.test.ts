@@ -117,6 +117,24 @@ describeContract((backend) => {
     );
   });
 
+  describe("previousUserId", () => {
+    async function signUpAfter({ userId }) {
+      const request = { email: createEmail(), password: PASSWORD, previousUserId: userId };
+      return (await sendAnonymously("signUp", request)).body;
+    }
+
+    test("is reported as missing after that account is deleted", async () => {
+      const previous = await signUp(backend);
+      await previous.call("deleteAccount", {});
+
+      expect((await signUpAfter(previous)).missingUserId).toBe(previous.userId);
+    });
+
+    test("is not reported while that account exists", async () => {
+      expect((await signUpAfter(await signUp(backend))).missingUserId).toBeUndefined();
+    });
+  });
+
   describe("magic links", () => {
     test("creates a confirmed account for a new address", async () => {
       const code = await requestCode(backend, createEmail());

@@ -34,11 +34,17 @@ function createUser(
   return user;
 }
 
-function createSession(context: Context, user: User, linkVerifiedAt?: number) {
+function createSession(
+  context: Context,
+  user: User,
+  previousUserId?: string,
+  linkVerifiedAt?: number,
+) {
   const token = `token-${context.createId()}`;
   const expiresAt = context.now + TOKEN_LIFETIME_MS;
   context.tables.tokens.set(token, { userId: user.userId, expiresAt, linkVerifiedAt });
-  return { token, profile: toProfile(user) };
+  const isMissing = previousUserId !== undefined && !context.tables.users.has(previousUserId);
+  return { token, profile: toProfile(user), missingUserId: isMissing ? previousUserId : undefined };
 }
 
 function sendMagicLink(context: Context, email: string, locale = "en") {
@@ -70,13 +76,13 @@ export const accountHandlers = {
   signUp({ body }, context) {
     if (findUserByEmail(context.tables, body.email)) throw new ProtocolError("email_taken");
     sendMagicLink(context, body.email, body.locale);
-    return createSession(context, createUser(context, body));
+    return createSession(context, createUser(context, body), body.previousUserId);
   },
 
   logIn({ body }, context) {
     const user = findUserByEmail(context.tables, body.email);
     if (user?.password !== body.password) throw new ProtocolError("invalid_credentials");
-    return createSession(context, user);
+    return createSession(context, user, body.previousUserId);
   },
 
   sendMagicLink({ body }, context) {
@@ -103,7 +109,7 @@ export const accountHandlers = {
       user.shareCode = context.createUnusedShareCode();
     }
     user.isEmailConfirmed = true;
-    const session = createSession(context, user, context.now);
+    const session = createSession(context, user, body.previousUserId, context.now);
     return { ...session, isNewAccount: !existingUser, wasAccountReset };
   },
 

@@ -85,6 +85,33 @@ describe("a new account with the address of one that no longer exists", () => {
   });
 });
 
+describe("a new account with another address than one that no longer exists", () => {
+  async function deleteOnOtherPhone(device: TestDevice) {
+    const otherPhone = await createTestDevice(device.cloud);
+    await otherPhone.signIn(device.getProfile().displayName);
+    await otherPhone.dispatch(deleteAccount());
+  }
+
+  test("keeps the old account's own wordbook as a local one", async () => {
+    const { owner, id } = await createSharedWordbook();
+    await deleteOnOtherPhone(owner);
+
+    await owner.signUp("Chika");
+
+    expect([owner.getNames(), owner.getStatus(id)]).toEqual([["Weak"], "local"]);
+  });
+
+  test("sees neither a friend's wordbook nor its unsent text", async () => {
+    const { member, id } = await createSharedWordbook();
+    await member.editMeaning(id, "budget", "unsent");
+    await deleteOnOtherPhone(member);
+
+    await member.signUp("Chika");
+
+    expect(member.getNames()).toEqual([]);
+  });
+});
+
 test("ends the first user's running test when another user signs in", async () => {
   const { owner } = await createSharedWordbook();
   startTypingTest(owner);

@@ -1,5 +1,6 @@
 import { attemptAsync } from "es-toolkit";
 import { releaseProgress } from "@/src/lib/store/progress-thunks";
+import type { RootState } from "@/src/lib/store/root-reducer";
 import type { AppThunk } from "@/src/lib/store/thunk";
 import { commitWordbook, runWordbookTransaction } from "@/src/lib/store/wordbook-transactions";
 import { isOwnWordbook } from "@/src/lib/wordbooks/wordbook";
@@ -11,28 +12,24 @@ import { removeAccountNotices } from "./notices";
  * as data without an account. The wordbooks of others are removed.
  */
 export function releaseAccount(accountId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(releaseWordbooks(accountId));
-    await dispatch(removeAccountNotices(accountId));
-    // After an I/O error, the progress stays with `accountId` and the caller proceeds.
-    await attemptAsync(() => dispatch(releaseProgress(accountId)));
-  };
-}
-
-function releaseWordbooks(accountId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const getWordbooks = () =>
-      Object.values(getState().wordbooks.byId).filter((book) => book.accountId === accountId);
-
-    // This pass may create recovery wordbooks, which the next one releases.
-    for (const { id } of getWordbooks().filter((wordbook) => !isOwnWordbook(wordbook))) {
+    const wordbooks = selectAccountWordbooks(getState(), accountId);
+    // This may create recovery wordbooks, which `releaseOwnData` includes.
+    for (const { id } of wordbooks.filter((wordbook) => !isOwnWordbook(wordbook))) {
       await dispatch(
         runWordbookTransaction(id, async (loaded) => {
           if (loaded) await dispatch(discardWordbook(loaded, "removed"));
         }),
       );
     }
-    for (const { id } of getWordbooks().filter(isOwnWordbook)) {
+    await dispatch(releaseOwnData(accountId));
+  };
+}
+
+/** Like `releaseAccount`, but the wordbooks of others and their unsent text stay hidden. */
+export function releaseOwnData(accountId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const { id } of selectAccountWordbooks(getState(), accountId).filter(isOwnWordbook)) {
       await dispatch(
         runWordbookTransaction(id, async (loaded) => {
           if (!loaded) return;
@@ -43,5 +40,12 @@ function releaseWordbooks(accountId: string): AppThunk<Promise<void>> {
         }),
       );
     }
+    await dispatch(removeAccountNotices(accountId));
+    // After an I/O error, the progress stays with `accountId` and the caller proceeds.
+    await attemptAsync(() => dispatch(releaseProgress(accountId)));
   };
+}
+
+function selectAccountWordbooks(state: RootState, accountId: string) {
+  return Object.values(state.wordbooks.byId).filter((wordbook) => wordbook.accountId === accountId);
 }

@@ -2,14 +2,14 @@ import { attemptAsync } from "es-toolkit";
 import type { Session } from "@/protocol/accounts";
 import { loadProgress } from "@/src/lib/store/progress-thunks";
 import { quitQuiz } from "@/src/lib/store/quiz-slice";
-import { selectProfile } from "@/src/lib/store/session-slice";
+import { selectAccountId, selectProfile } from "@/src/lib/store/session-slice";
 import { selectLanguage } from "@/src/lib/store/settings-slice";
 import { setStorageStatus } from "@/src/lib/store/storage-slice";
 import type { AppThunk } from "@/src/lib/store/thunk";
 import { SUCCESS, type RequestResult } from "./api-client";
 import { callApi } from "./call-api";
 import { cloudApi } from "./cloud-api";
-import { releaseAccount } from "./release-account";
+import { releaseAccount, releaseOwnData } from "./release-account";
 import { revokeToken, saveSession } from "./session";
 
 /** Also matches a link that a mail service percent-encoded into its own redirect URL. */
@@ -35,6 +35,9 @@ function startSession(session: Session): AppThunk<Promise<void>> {
       dispatch(quitQuiz());
       // An address has one account, so the previous one no longer exists and cannot sign in again.
       if (previous.email === session.profile.email) await dispatch(releaseAccount(previous.userId));
+      // This can be another person, so only the data that was visible while signed out is released.
+      else if (previous.userId === session.missingUserId)
+        await dispatch(releaseOwnData(previous.userId));
     }
     dispatch(revokeToken());
     const saved = dispatch(saveSession(session));
@@ -57,7 +60,8 @@ export function signUp(
 ): AppThunk<Promise<RequestResult>> {
   return async (dispatch, getState) => {
     const displayName = account.displayName?.trim() || undefined;
-    const body = { ...account, displayName, locale: selectLanguage(getState()) };
+    const previousUserId = selectAccountId(getState());
+    const body = { ...account, displayName, previousUserId, locale: selectLanguage(getState()) };
     const result = await dispatch(callApi("signUp", { body }));
     if (result.error) return result;
     await dispatch(startSession(result.data));
@@ -66,8 +70,9 @@ export function signUp(
 }
 
 export function signIn(credentials: Credentials): AppThunk<Promise<RequestResult>> {
-  return async (dispatch) => {
-    const result = await dispatch(callApi("logIn", { body: credentials }));
+  return async (dispatch, getState) => {
+    const body = { ...credentials, previousUserId: selectAccountId(getState()) };
+    const result = await dispatch(callApi("logIn", { body }));
     if (result.error) return result;
     await dispatch(startSession(result.data));
     return SUCCESS;
@@ -96,15 +101,16 @@ export function inspectMagicLink(
   };
 }
 
-export function verifyMagicLink(body: {
+export function verifyMagicLink(link: {
   code: string;
   password?: string;
 }): AppThunk<Promise<RequestResult<{ isNewAccount: boolean; wasAccountReset: boolean }>>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const body = { ...link, previousUserId: selectAccountId(getState()) };
     const result = await dispatch(callApi("verifyCode", { body }));
     if (result.error) return result;
-    const { token, profile, isNewAccount, wasAccountReset } = result.data;
-    await dispatch(startSession({ token, profile }));
+    const { isNewAccount, wasAccountReset, ...session } = result.data;
+    await dispatch(startSession(session));
     return { data: { isNewAccount, wasAccountReset } };
   };
 }
