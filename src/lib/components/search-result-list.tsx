@@ -2,8 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useLayoutEffect, useRef, useState } from "react";
 import { LIST_CONTENT_STYLE, LIST_OVERRIDE_PROPS } from "./screen";
 
-/** How far beyond the viewport rows are rendered while the user scrolls. */
-const DRAW_DISTANCE = 250;
+/** How far beyond the viewport rows are rendered once the user has dragged the list. */
+const SCROLL_DRAW_DISTANCE = 250;
+/** Keeps a keystroke to the visible rows, while a screen reader still finds the next one. */
+const INITIAL_DRAW_DISTANCE = 4;
 
 type Props<Item> = FlashListProps<Item> & {
   /** When it changes, the list scrolls back to the top. */
@@ -13,7 +15,6 @@ type Props<Item> = FlashListProps<Item> & {
 /** A list that follows a search field. It recycles its rows from one search to the next. */
 export function SearchResultList<Item>({ searchKey, ...listProps }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  // A keystroke renders only the visible rows. The others follow when a drag begins.
   const [draggedSearchKey, setDraggedSearchKey] = useState<string>();
 
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchKey]);
@@ -21,7 +22,7 @@ export function SearchResultList<Item>({ searchKey, ...listProps }: Props<Item>)
   return (
     <FlashList
       ref={listRef}
-      drawDistance={draggedSearchKey === searchKey ? DRAW_DISTANCE : 0}
+      drawDistance={draggedSearchKey === searchKey ? SCROLL_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScrollBeginDrag={() => setDraggedSearchKey(searchKey)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
