@@ -103,6 +103,15 @@ describe("setup", () => {
 });
 
 describe("run", () => {
+  test("ignores the second half of a double tap", async () => {
+    await startWordbookTest();
+    await pressAfterTapGuard("I don’t know");
+
+    await userEvent.press(screen.getByRole("button", { name: "Next" }));
+
+    expect(screen.getByText("1 / 3")).toBeVisible();
+  });
+
   test("a wrong pick shows its meaning, the right answer and its example", async () => {
     await startWordbookTest();
 
