@@ -10,6 +10,7 @@ import { FailureScreen } from "@/src/lib/components/shell/failure-screen";
 import { OverlayToast, ScreenToast } from "@/src/lib/components/toast";
 import { AddToWordbookProvider } from "@/src/lib/contexts/add-to-wordbook-context";
 import { ConfirmationProvider } from "@/src/lib/contexts/confirmation-context";
+import { PronunciationProvider } from "@/src/lib/contexts/pronunciation-context";
 import { SheetStackProvider } from "@/src/lib/contexts/sheet-stack-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { ToastProvider } from "@/src/lib/contexts/toast-context";
@@ -57,7 +58,9 @@ export default function RootLayout() {
           <ConfirmationProvider>
             <SheetStackProvider>
               <AddToWordbookProvider>
-                <RootNavigator />
+                <PronunciationProvider>
+                  <RootNavigator />
+                </PronunciationProvider>
               </AddToWordbookProvider>
             </SheetStackProvider>
           </ConfirmationProvider>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { StudyItem } from "@/src/lib/content/study-item";
-import { usePronunciation } from "@/src/lib/hooks/use-pronunciation";
+import { usePronunciation } from "@/src/lib/contexts/pronunciation-context";
 import { IconButton } from "./icon-button";
 
 const VARIANT_PROPS = {

@@ -12,17 +12,34 @@ import { useRequiredContext } from "./use-required-context";
 
 /** Resolves to the chosen wordbook's id, or to `undefined` when the user cancels. */
 type PickWordbook = (subtitle?: string) => Promise<string | undefined>;
+/** Asks for a wordbook, adds `items` to it and shows the result. */
+type AddToWordbook = (items: StudyItem[]) => void;
 type PickerRequest = { subtitle?: string; resolve?: (wordbookId: string | undefined) => void };
 
 const WordbookPickerContext = createContext<PickWordbook | undefined>(undefined);
+const AddToWordbookContext = createContext<AddToWordbook | undefined>(undefined);
 
 /** Belongs below `ToastProvider` and `SheetStackProvider`. */
 export function AddToWordbookProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const showToast = useToast();
   const [{ subtitle, resolve }, setRequest] = useState<PickerRequest>({});
   const pickWordbook = useCallback<PickWordbook>(
     (subtitle) => new Promise((resolve) => setRequest({ subtitle, resolve })),
     [],
   );
+
+  async function addToWordbook(items: StudyItem[]) {
+    const count = items.length;
+    const wordbookId = await pickWordbook(
+      count === 1 ? items[0]?.headword : t("common.wordCount", { count }),
+    );
+    if (!wordbookId) return;
+    const statuses = await store.dispatch(addEntries(wordbookId, items.map(getEntryText)));
+    const name = selectWordbook(store.getState(), wordbookId)?.name ?? "";
+    showToast(getAdditionMessage(t, name, statuses));
+  }
 
   function closePicker(wordbookId: string | undefined) {
     // The subtitle stays visible during the closing animation.
@@ -32,7 +49,10 @@ export function AddToWordbookProvider({ children }: PropsWithChildren) {
 
   return (
     <WordbookPickerContext value={pickWordbook}>
-      {children}
+      {/* It returns no promise, which would make a `Button` wait for the picker. */}
+      <AddToWordbookContext value={(items) => void addToWordbook(items)}>
+        {children}
+      </AddToWordbookContext>
       <WordbookPicker isOpen={resolve !== undefined} subtitle={subtitle} onClose={closePicker} />
     </WordbookPickerContext>
   );
@@ -42,27 +62,6 @@ export function useWordbookPicker(): PickWordbook {
   return useRequiredContext(WordbookPickerContext, "WordbookPickerContext");
 }
 
-/** Returns the function that asks for a wordbook, adds `items` to it and shows the result. */
-export function useAddToWordbook(): (items: StudyItem[]) => void {
-  const { t } = useTranslation();
-  const store = useAppStore();
-  const pickWordbook = useWordbookPicker();
-  const showToast = useToast();
-
-  return useCallback(
-    (items) => {
-      async function addItems(wordbookId: string | undefined) {
-        if (!wordbookId) return;
-        const texts = items.map(getEntryText);
-        const statuses = await store.dispatch(addEntries(wordbookId, texts));
-        const name = selectWordbook(store.getState(), wordbookId)?.name ?? "";
-        showToast(getAdditionMessage(t, name, statuses));
-      }
-
-      const count = items.length;
-      const subtitle = count === 1 ? items[0]?.headword : t("common.wordCount", { count });
-      void pickWordbook(subtitle).then(addItems);
-    },
-    [pickWordbook, showToast, store, t],
-  );
+export function useAddToWordbook(): AddToWordbook {
+  return useRequiredContext(AddToWordbookContext, "AddToWordbookContext");
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useLeaveConfirmation } from "@/src/lib/hooks/use-leave-confirmation";
-import { usePronunciation } from "@/src/lib/hooks/use-pronunciation";
+import { usePronunciation } from "@/src/lib/contexts/pronunciation-context";
 import { useSetting } from "@/src/lib/hooks/use-setting";
 import { TYPING_TEST, type Question, type QuizResponse } from "@/src/lib/quiz/quiz-types";
 import { useAppDispatch } from "@/src/lib/store/hooks";

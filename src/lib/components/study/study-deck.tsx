@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { createSourceLink } from "@/src/lib/content/word-source-links";
 import { useAddToWordbook } from "@/src/lib/contexts/add-to-wordbook-context";
-import { usePronunciation } from "@/src/lib/hooks/use-pronunciation";
+import { usePronunciation } from "@/src/lib/contexts/pronunciation-context";
 import { useSetting } from "@/src/lib/hooks/use-setting";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
 import { BUTTON_HEIGHT, LARGE_RADIUS, RADIUS, SCREEN_MARGIN } from "@/src/lib/theme/metrics";

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet, useWindowDimensions } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,6 +14,10 @@ import { useMemberNames } from "./use-member-names";
 
 /** Confines dragging to the handles' column, which leaves pull-to-refresh and swipe-back alone. */
 const DRAG_AREA = { left: -SCREEN_MARGIN, width: DRAG_HANDLE_WIDTH };
+
+/** The least height of a row, and of everything above and below the rows. */
+const MIN_ROW_HEIGHT = 62;
+const MIN_SURROUNDING_HEIGHT = 290;
 
 type Props = {
   wordbook: Wordbook;
@@ -35,6 +39,7 @@ export function EntryList({
   const palette = usePalette();
   const { moveEntry } = useEntryActions(wordbook.id);
   const { getAttribution } = useMemberNames(wordbook);
+  const { height } = useWindowDimensions();
   const lastIndex = entries.length - 1;
   const [isDragging, setIsDragging] = useState(false);
   // The list calls the builder API, but `PanGesture` names the hook API since gesture-handler 3.
@@ -65,6 +70,7 @@ export function EntryList({
       )}
       // Keeps unchanged cells from rendering when `data` changes.
       strictMode
+      initialNumToRender={Math.ceil((height - MIN_SURROUNDING_HEIGHT) / MIN_ROW_HEIGHT)}
       windowSize={3}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

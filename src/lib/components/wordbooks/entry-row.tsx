@@ -33,7 +33,6 @@ export const EntryRow = memo(function EntryRow({
   hasDragHandle,
   onPress,
 }: Props) {
-  const { t } = useTranslation();
   const cellStyle = useListCellStyle({ isFirst, isLast });
 
   return (
@@ -42,19 +41,23 @@ export const EntryRow = memo(function EntryRow({
       subtitle={compact([entry.meaning, attribution]).join(" · ")}
       subtitleLineCount={2}
       handle={hasDragHandle && <DragHandle entry={entry} onPress={onPress} />}
-      detail={
-        entry.hasConflict ? (
-          <Badge tone="warning" label={t("wordbooks.entry.conflict")} />
-        ) : (
-          entry.isPending && <Badge label={t("wordbooks.entry.pending")} />
-        )
-      }
+      detail={(entry.hasConflict || entry.isPending) && <SyncBadge entry={entry} />}
       trailing={<SpeakButton item={convertEntryToItem(entry)} />}
       onPress={() => onPress(entry)}
       style={cellStyle}
     />
   );
 });
+
+function SyncBadge({ entry }: Pick<Props, "entry">) {
+  const { t } = useTranslation();
+
+  return entry.hasConflict ? (
+    <Badge tone="warning" label={t("wordbooks.entry.conflict")} />
+  ) : (
+    <Badge label={t("wordbooks.entry.pending")} />
+  );
+}
 
 /** Requires a cell of `ReorderableList`. */
 function DragHandle({ entry, onPress }: Pick<Props, "entry" | "onPress">) {
