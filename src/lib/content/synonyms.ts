@@ -1,5 +1,6 @@
 import { keyBy, once } from "es-toolkit";
 import type { StudyItem } from "./study-item";
+import type { PartOfSpeech } from "./words";
 
 export const SYNONYM_SET_COUNT = 191;
 export const SYNONYM_CATEGORIES = ["verbs", "nouns", "adjectives", "adverbs"] as const;
@@ -34,6 +35,13 @@ const FILE_LOADERS: Record<SynonymCategory, () => SynonymFile> = {
   adverbs: () => require("@/assets/content/synonyms/adverbs.json"),
 };
 
+/** "adverbs" has none, because it also holds prepositions and conjunctions. */
+const CATEGORY_PARTS_OF_SPEECH: Partial<Record<SynonymCategory, PartOfSpeech>> = {
+  verbs: "verb",
+  nouns: "noun",
+  adjectives: "adjective",
+};
+
 function convertSynonymToItem(word: SynonymWord): StudyItem {
   return {
     source: "synonym",
@@ -59,4 +67,9 @@ export const getSynonymSets = once((): PopulatedSynonymSet[] =>
 
 export function findSynonymSet(setId: string): PopulatedSynonymSet | undefined {
   return getSynonymSets().find((set) => set.id === setId);
+}
+
+export function findSynonymPartOfSpeech(wordId: string): PartOfSpeech | undefined {
+  const set = getSynonymSets().find(({ memberIds }) => memberIds.includes(wordId));
+  return set && CATEGORY_PARTS_OF_SPEECH[set.category];
 }

@@ -4,6 +4,7 @@ import { minBy, orderBy } from "es-toolkit";
 
 import type { ReviewSchedule } from "@/protocol/progress";
 import { convertWordToItem, type StudyItem } from "@/src/lib/content/study-item";
+import { findSynonymPartOfSpeech } from "@/src/lib/content/synonyms";
 import { getLevelWords, LEVELS } from "@/src/lib/content/words";
 import type { QuizSource } from "@/src/lib/quiz/quiz-types";
 import { convertEntryToItem, findSourceWord } from "@/src/lib/wordbooks/entry-item";
@@ -28,6 +29,12 @@ export function convertScheduleToItem(schedule: ReviewSchedule): StudyItem {
   return convertEntryToItem({ ...schedule.word, example });
 }
 
+/** Without its part of speech, a synonym would get distractors that are easy to rule out. */
+function addSynonymPartOfSpeech(item: StudyItem): StudyItem {
+  if (item.source !== "synonym" || !item.sourceId) return item;
+  return { ...item, pos: findSynonymPartOfSpeech(item.sourceId) };
+}
+
 /**
  * Returns the review of `today`: the words that have been due longest. Recently tested words and
  * one TOEIC level supply the distractors, so a review of a single word has every choice.
@@ -45,7 +52,7 @@ export function createReviewSource(
     .filter((schedule) => !due.includes(schedule));
   const level = due.map(({ word }) => findSourceWord(word)).find(Boolean)?.level ?? LEVELS[0];
 
-  const items = due.map(convertScheduleToItem);
+  const items = due.map(convertScheduleToItem).map(addSynonymPartOfSpeech);
   const pool = [
     // Without its nuance, a synonym could fit the prompt of another word of its set.
     ...[...items, ...studied.map(convertScheduleToItem)].filter(

@@ -76,6 +76,15 @@ describe("review", () => {
     expect(new Set(pool.map(({ source }) => source))).toEqual(new Set(["toeic"]));
   });
 
+  test("gives a synonym the part of speech of its set", () => {
+    const verbSet = getSynonymSets().find(({ category }) => category === "verbs");
+    device.dispatch(recordAnswer(verbSet.items[0], false));
+
+    expect(selectReviewSource(device.getState(), getTime(20)).items).toMatchObject([
+      { pos: "verb" },
+    ]);
+  });
+
   test("gives a TOEIC word its narration and example again", async () => {
     const item = convertWordToItem(group.words[0]);
     device.dispatch(recordAnswer(item, false));
