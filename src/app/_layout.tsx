@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { RootNavigator } from "@/src/lib/components/shell/root-navigator";
 import { FailureScreen } from "@/src/lib/components/shell/failure-screen";
-import { OverlayToast, ScreenToast } from "@/src/lib/components/toast";
+import { OverlayToast } from "@/src/lib/components/toast";
 import { AddToWordbookProvider } from "@/src/lib/contexts/add-to-wordbook-context";
 import { ConfirmationProvider } from "@/src/lib/contexts/confirmation-context";
 import { PronunciationProvider } from "@/src/lib/contexts/pronunciation-context";
@@ -64,7 +64,6 @@ export default function RootLayout() {
               </AddToWordbookProvider>
             </SheetStackProvider>
           </ConfirmationProvider>
-          <ScreenToast />
           <OverlayToast overlay="sheet" />
         </ToastProvider>
       </SafeAreaProvider>

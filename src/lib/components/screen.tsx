@@ -7,6 +7,7 @@ import { useScrollToFocusedInput } from "@/src/lib/hooks/use-scroll-to-focused-i
 import { LARGE_RADIUS, SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { StorageBanner } from "./storage-banner";
+import { ScreenToast } from "./toast";
 
 type Props = PropsWithChildren<
   ScreenHeaderProps & {
@@ -77,6 +78,7 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      <ScreenToast bottomInset={scrollInset} />
       <View
         style={[
           { paddingBottom: bottomInset - scrollInset },

@@ -1,9 +1,9 @@
+import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { useActiveToast, type ActiveToast, type Overlay } from "@/src/lib/contexts/toast-context";
-import { useKeyboardHeight } from "@/src/lib/hooks/use-keyboard-height";
 import {
   ANIMATION_DURATION_MS,
   MIN_TOUCH_SIZE,
@@ -14,15 +14,11 @@ import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
 const EDGE_MARGIN = 8;
-/** Clears the tab bar, or a footer with one row of buttons. */
-const BOTTOM_OFFSET = 80;
 
-/** Draws the toast at the bottom of the window while no sheet or dialog is open. */
-export function ScreenToast() {
+/** Belongs between a screen's body and its footer. Draws the toast over the end of the body. */
+export function ScreenToast({ bottomInset }: { bottomInset: number }) {
   const toast = useActiveToast("screen");
-  const insets = useSafeAreaInsets();
-  const bottom = Math.max(useKeyboardHeight(), insets.bottom) + BOTTOM_OFFSET;
-  return toast && <Toast {...toast} position={{ bottom }} />;
+  return toast && <FocusedToast {...toast} position={{ bottom: bottomInset + EDGE_MARGIN }} />;
 }
 
 /** Draws the toast at the top of the window, clear of the buttons of an open `overlay`. */
@@ -33,6 +29,17 @@ export function OverlayToast({ overlay }: { overlay: Overlay }) {
 }
 
 type Props = ActiveToast & { position: { top: number } | { bottom: number } };
+
+/** Covered screens stay mounted. The zero-height view is the origin of `position`. */
+function FocusedToast(props: Props) {
+  return (
+    useIsFocused() && (
+      <View>
+        <Toast {...props} />
+      </View>
+    )
+  );
+}
 
 function Toast({ message, action, onHide, position }: Props) {
   const palette = usePalette();

@@ -29,7 +29,13 @@ export function TransferStatus({ transfer }: Props) {
   return (
     <Card background="background">
       <View style={styles.line}>
-        <AppText variant="detail" weight="semibold" numberOfLines={1} style={styles.fill}>
+        <AppText
+          variant="detail"
+          weight="semibold"
+          maxFontSizeMultiplier={1.5}
+          numberOfLines={2}
+          style={styles.fill}
+        >
           {progress ? (progress.wordbookName ?? t("sharing.transfer.studyProgress")) : label}
         </AppText>
         {progress && (

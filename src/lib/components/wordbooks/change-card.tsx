@@ -34,7 +34,7 @@ export function ChangeCard({
         <Avatar userId={userId} displayName={displayName} />
         <View style={styles.titles}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {formatDateTime(changedAt)}
           </AppText>
         </View>

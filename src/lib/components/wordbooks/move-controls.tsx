@@ -17,7 +17,13 @@ export function MoveControls({ index, entryCount, onMove }: Props) {
 
   return (
     <View style={styles.row}>
-      <AppText aria-live="polite" variant="detail" color="textSecondary" style={styles.position}>
+      <AppText
+        aria-live="polite"
+        variant="detail"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.2}
+        style={styles.position}
+      >
         {t("wordbooks.entry.position", { position: index + 1, total: entryCount })}
       </AppText>
       {moves.map(({ name, icon, toIndex }) => (

@@ -42,7 +42,10 @@ export function WordbookSummary({ wordbook }: Props) {
       >
         <Card style={styles.card}>
           <View style={styles.text}>
-            <AppText variant="label">{`${wordCount} · ${t(`wordbooks.role.${cloud.role}`)}`}</AppText>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={1.2}
+            >{`${wordCount} · ${t(`wordbooks.role.${cloud.role}`)}`}</AppText>
             <LastSyncLabel wordbook={wordbook} />
           </View>
           <View style={styles.avatars}>
