@@ -1,19 +1,13 @@
-import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { RefreshControl, StyleSheet, useWindowDimensions } from "react-native";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
-import ReorderableList from "react-native-reorderable-list";
-import { scheduleOnRN } from "react-native-worklets";
+import { useDeferredValue, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
-import { usePalette } from "@/src/lib/contexts/theme-context";
-import { SCREEN_MARGIN } from "@/src/lib/theme/metrics";
 import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";
+import { DragHandle, StaticDragHandle } from "./drag-handle";
 import { EmptyWordbook } from "./empty-wordbook";
-import { DRAG_HANDLE_WIDTH, EntryRow } from "./entry-row";
+import { EntryRow } from "./entry-row";
+import { ReorderableEntryList } from "./reorderable-entry-list";
 import { useEntryActions } from "./use-entry-actions";
 import { useMemberNames } from "./use-member-names";
-
-/** Confines dragging to the handles' column, which leaves pull-to-refresh and swipe-back alone. */
-const DRAG_AREA = { left: -SCREEN_MARGIN, width: DRAG_HANDLE_WIDTH };
 
 /** The least height of a row, and of everything above and below the rows. */
 const MIN_ROW_HEIGHT = 62;
@@ -28,6 +22,10 @@ type Props = {
   onEntryPress: (entry: Entry) => void;
 };
 
+/**
+ * The first frame shows the visible rows in a plain view, so that the screen's transition starts
+ * early. The reorderable list, which is slow to mount, then replaces them in a deferred render.
+ */
 export function EntryList({
   wordbook,
   entries,
@@ -36,58 +34,48 @@ export function EntryList({
   pullToRefresh,
   onEntryPress,
 }: Props) {
-  const palette = usePalette();
   const { moveEntry } = useEntryActions(wordbook.id);
   const { getAttribution } = useMemberNames(wordbook);
   const { height } = useWindowDimensions();
+  const isFirstFrame = useDeferredValue(false, entries.length > 0);
+  const visibleRowCount = Math.max(
+    Math.ceil((height - MIN_SURROUNDING_HEIGHT) / MIN_ROW_HEIGHT),
+    1,
+  );
   const lastIndex = entries.length - 1;
-  const [isDragging, setIsDragging] = useState(false);
-  // The list calls the builder API, but `PanGesture` names the hook API since gesture-handler 3.
-  const panGesture = useMemo(() => Gesture.Pan().hitSlop(DRAG_AREA) as unknown as PanGesture, []);
+  const Handle = isFirstFrame ? StaticDragHandle : DragHandle;
 
-  const handleDragStart = useCallback(() => {
-    "worklet";
-    scheduleOnRN(setIsDragging, true);
-  }, []);
-  const handleDragEnd = useCallback(() => {
-    "worklet";
-    scheduleOnRN(setIsDragging, false);
-  }, []);
+  function renderRow({ item, index }: { item: Entry; index: number }) {
+    return (
+      <EntryRow
+        key={item.id}
+        entry={item}
+        attribution={getAttribution(item)}
+        isFirst={index === 0}
+        isLast={index === lastIndex}
+        Handle={isReorderable ? Handle : undefined}
+        onPress={onEntryPress}
+      />
+    );
+  }
+
+  if (isFirstFrame) {
+    return (
+      <View style={styles.firstFrame}>
+        {header}
+        {entries.slice(0, visibleRowCount).map((item, index) => renderRow({ item, index }))}
+      </View>
+    );
+  }
 
   return (
-    <ReorderableList
+    <ReorderableEntryList
       data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item, index }) => (
-        <EntryRow
-          entry={item}
-          attribution={getAttribution(item)}
-          isFirst={index === 0}
-          isLast={index === lastIndex}
-          hasDragHandle={isReorderable}
-          onPress={onEntryPress}
-        />
-      )}
-      // Keeps unchanged cells from rendering when `data` changes.
-      strictMode
-      initialNumToRender={Math.ceil((height - MIN_SURROUNDING_HEIGHT) / MIN_ROW_HEIGHT)}
-      windowSize={3}
-      contentContainerStyle={styles.content}
+      renderItem={renderRow}
+      initialNumToRender={visibleRowCount}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyWordbook wordbook={wordbook} />}
-      refreshControl={
-        pullToRefresh && (
-          <RefreshControl
-            enabled={!isDragging}
-            refreshing={pullToRefresh.isRefreshing}
-            onRefresh={pullToRefresh.onRefresh}
-            tintColor={palette.textSecondary}
-          />
-        )
-      }
-      panGesture={panGesture}
-      onDragStart={handleDragStart}
-      onDragEnd={handleDragEnd}
+      pullToRefresh={pullToRefresh}
       onReorder={({ from, to }) => {
         const entry = entries[from];
         if (entry) void moveEntry(entry.id, to);
@@ -97,5 +85,5 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
+  firstFrame: { ...LIST_CONTENT_STYLE, flex: 1, overflow: "hidden" },
 });

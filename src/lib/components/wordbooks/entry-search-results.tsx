@@ -42,7 +42,6 @@ export function EntrySearchResults({ wordbook, entries, query, onEntryPress }: P
           attribution={getAttribution(item)}
           isFirst={index === 0}
           isLast={index === matches.length - 1}
-          hasDragHandle={false}
           onPress={onEntryPress}
         />
       )}
