@@ -9,20 +9,16 @@ import { SearchResultList } from "@/src/lib/components/search-result-list";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
 import { SynonymSetRow } from "@/src/lib/components/synonyms/synonym-set-row";
 import { searchSynonymSets } from "@/src/lib/content/search-synonyms";
-import {
-  getSynonymSets,
-  SYNONYM_CATEGORIES,
-  type SynonymCategory,
-} from "@/src/lib/content/synonyms";
+import { SYNONYM_CATEGORIES, type SynonymCategory } from "@/src/lib/content/synonyms";
 
 export default function SynonymSetsRoute() {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const [category, setCategory] = useState<SynonymCategory | "all">("all");
   const isSearching = query.trim() !== "";
-  const sets = isSearching
-    ? searchSynonymSets(query)
-    : getSynonymSets().filter((set) => category === "all" || set.category === category);
+  const sets = searchSynonymSets(query).filter(
+    (set) => isSearching || category === "all" || set.category === category,
+  );
 
   return (
     <Screen

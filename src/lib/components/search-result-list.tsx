@@ -24,6 +24,8 @@ export function SearchResultList<Item>({ searchKey, ...listProps }: Props<Item>)
       ref={listRef}
       drawDistance={draggedSearchKey === searchKey ? SCROLL_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScrollBeginDrag={() => setDraggedSearchKey(searchKey)}
+      // Every keystroke also renders the pooled rows, such as those that the keyboard has covered.
+      maxItemsInRecyclePool={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

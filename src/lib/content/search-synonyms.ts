@@ -10,7 +10,10 @@ const getSearchIndex = once(() =>
   })),
 );
 
-/** Finds sets by the start of an English word or by Japanese text. Exact headwords come first. */
+/**
+ * Finds sets by the start of an English word or by Japanese text. Exact headwords come first. An
+ * empty `query` returns every set.
+ */
 export function searchSynonymSets(query: string): PopulatedSynonymSet[] {
   const key = createSearchKey(query);
   const matches = getSearchIndex().filter(
