@@ -29,22 +29,28 @@ export function AppText({
   ...textProps
 }: Props) {
   const colorStyles = useColorStyles();
+  const isJapanese = typeof children === "string" && isJapaneseRun(children);
 
   return (
     <Text
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[
         variantStyles[variant],
-        latinFontStyles[weight],
+        (isJapanese ? japaneseFontStyles : latinFontStyles)[weight],
         colorStyles.text[color],
         isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     >
-      {Children.map(children, (child) => applyJapaneseFont(child, weight))}
+      {isJapanese ? children : Children.map(children, (child) => applyJapaneseFont(child, weight))}
     </Text>
   );
+}
+
+/** A text that is one Japanese run needs no nested `Text`. */
+function isJapaneseRun(text: string): boolean {
+  return JAPANESE_RUN_PATTERN.exec(text)?.[0] === text;
 }
 
 /** The system's fallback font can draw kanji in Chinese shapes, so Japanese runs name their own. */

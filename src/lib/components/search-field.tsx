@@ -14,6 +14,7 @@ type Props = AppTextInputProps & {
 export function SearchField({ onChangeText, ...inputProps }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasText = inputProps.value !== "";
 
   return (
     <View style={[styles.field, { backgroundColor: palette.surface }]}>
@@ -28,7 +29,7 @@ export function SearchField({ onChangeText, ...inputProps }: Props) {
         onChangeText={onChangeText}
         {...inputProps}
       />
-      {inputProps.value !== "" && (
+      {hasText && (
         <IconButton
           icon="close-circle"
           label={t("common.clearSearch")}
