@@ -9,6 +9,7 @@ export type RowFrameProps = {
   trailing?: ReactNode;
   accessibilityLabel?: string;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
 };
@@ -19,6 +20,7 @@ export function RowFrame({
   trailing,
   accessibilityLabel,
   onPress,
+  onPressIn,
   onLongPress,
   style,
   children,
@@ -36,6 +38,7 @@ export function RowFrame({
         <Touchable
           aria-label={accessibilityLabel}
           onPress={onPress}
+          onPressIn={onPressIn}
           onLongPress={onLongPress}
           style={contentStyle}
         >

@@ -55,6 +55,8 @@ export function WordbookList({ wordbooks }: Props) {
                   onPress={() => menu.openSheet(item)}
                 />
               }
+              // Reading storage while the finger is down shortens the wait after the release.
+              onPressIn={() => dispatch(loadEntries(item.id))}
               onPress={() => openWordbook(item.id)}
               onLongPress={() => menu.openSheet(item)}
             />
