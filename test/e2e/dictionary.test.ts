@@ -24,3 +24,15 @@ test("acceptance check 4: searches English-English offline and adds a result to 
   await page.getByRole("heading", { name: "Weak" }).waitFor();
   expect(await entryRow.textContent()).toContain(definition);
 });
+
+test("scrolling a search loads its remaining results", async () => {
+  const { page } = await openDevice({ route: "/dictionary", height: 568 });
+  await page.getByRole("searchbox").fill("con");
+  await page.getByRole("button", { name: /^continue/ }).hover();
+
+  await page.mouse.wheel(0, 5000);
+
+  const footnote = page.getByText("Keep typing to narrow the results.");
+  await footnote.waitFor({ state: "attached" });
+  expect(await footnote.count()).toBe(1);
+});

@@ -1,3 +1,4 @@
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
@@ -5,6 +6,7 @@ import {
   normalizeQuery,
   searchDictionary,
 } from "@/src/lib/content/dictionary/search-dictionary";
+import type { DictionaryService } from "@/src/lib/services/dictionary";
 import { AppText } from "../app-text";
 import { ErrorState } from "../error-state";
 import { LoadingState } from "../loading-state";
@@ -14,11 +16,20 @@ import { ResultRow } from "./result-row";
 import { ScrollableBody } from "../scrollable-body";
 import { useDictionaryQuery } from "./use-dictionary-query";
 
+/** A keystroke reads one screen of entries. The rest follow when the list nears its end. */
+const INITIAL_RESULT_COUNT = 10;
+
 type Props = { query: string };
 
 export function SearchResults({ query }: Props) {
   const { t } = useTranslation();
-  const { result, retryQuery } = useDictionaryQuery(searchDictionary, query);
+  const [expandedQuery, setExpandedQuery] = useState<string>();
+  const maxCount = expandedQuery === query ? MAX_RESULT_COUNT : INITIAL_RESULT_COUNT;
+  const searchEntries = useCallback(
+    (dictionary: DictionaryService, text: string) => searchDictionary(dictionary, text, maxCount),
+    [maxCount],
+  );
+  const { result, retryQuery } = useDictionaryQuery(searchEntries, query);
 
   if (result.status === "loading") return <LoadingState />;
   if (result.status === "error") {
@@ -52,6 +63,7 @@ export function SearchResults({ query }: Props) {
           isLast={index === entries.length - 1}
         />
       )}
+      onEndReached={() => setExpandedQuery(text)}
       ListFooterComponent={
         entries.length === MAX_RESULT_COUNT ? (
           <AppText variant="caption" color="textSecondary" isCentered style={styles.footnote}>

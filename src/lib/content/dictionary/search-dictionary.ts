@@ -11,7 +11,7 @@ const LAST_CHARACTER = "\u{10FFFF}";
 /** Punctuation that comes along with a word copied from a sentence. */
 const SURROUNDING_PUNCTUATION = /^[\s"'“”「」『』(),.!?:;、。]+|[\s"'“”「」『』(),.!?:;、。]+$/g;
 
-// Parameters: first word, the remaining words, key, end of the prefix range.
+// Parameters: first word, the remaining words, key, end of the prefix range, result count.
 // The order is exact match, headwords of an inflected form, then prefix matches by rank.
 function createHeadwordSql(prefixSource: string): string {
   return `
@@ -20,7 +20,7 @@ function createHeadwordSql(prefixSource: string): string {
       UNION ALL
       SELECT id, 1 FROM forms JOIN entries ON entries.key = forms.key || ?2 WHERE form = ?1
       UNION ALL
-      SELECT * FROM (SELECT id, 2 FROM ${prefixSource} ORDER BY id LIMIT ${MAX_RESULT_COUNT})
+      SELECT * FROM (SELECT id, 2 FROM ${prefixSource} ORDER BY id LIMIT ?5)
     )
     SELECT json FROM matches JOIN entries USING (id) ORDER BY tier, id`;
 }
@@ -33,7 +33,7 @@ const INITIAL_SQL = createHeadwordSql(
   "entries INDEXED BY entries_by_initial WHERE substr(key, 1, 1) = ?3 AND key < ?4",
 );
 
-// Parameters: key, end of the prefix range.
+// Parameters: key, end of the prefix range, result count.
 // The order is whole glosses (延期, 延期する), glosses that start with the key, then any meaning
 // that contains it.
 const MEANING_SQL = `
@@ -47,7 +47,7 @@ const MEANING_SQL = `
     )
   ), ranked AS (
     SELECT id, min(tier * 1000 + cost) AS position FROM matches
-    GROUP BY id ORDER BY position, id LIMIT ${MAX_RESULT_COUNT}
+    GROUP BY id ORDER BY position, id LIMIT ?3
   )
   SELECT json FROM ranked JOIN entries USING (id) ORDER BY position, id`;
 
@@ -68,18 +68,20 @@ export function normalizeQuery(query: string): string {
 export async function searchDictionary(
   dictionary: DictionaryService,
   query: string,
+  maxCount = MAX_RESULT_COUNT,
 ): Promise<DictionaryEntry[]> {
   const key = normalizeQuery(query);
   if (key === "") return [];
 
   const rangeEnd = key + LAST_CHARACTER;
-  if (containsJapanese(key)) return queryEntries(dictionary, MEANING_SQL, [key, rangeEnd]);
+  if (containsJapanese(key))
+    return queryEntries(dictionary, MEANING_SQL, [key, rangeEnd, maxCount]);
 
   const [firstWord = ""] = key.split(" ");
-  const parameters = [firstWord, key.slice(firstWord.length), key, rangeEnd];
+  const parameters = [firstWord, key.slice(firstWord.length), key, rangeEnd, maxCount];
   const sql = key.length === 1 ? INITIAL_SQL : PREFIX_SQL;
   const entries = await queryEntries(dictionary, sql, parameters);
-  return uniqBy(entries, ({ headword }) => headword).slice(0, MAX_RESULT_COUNT);
+  return uniqBy(entries, ({ headword }) => headword).slice(0, maxCount);
 }
 
 /** Finds the entry of `headword`, preferring its exact spelling ("resume" or "résumé"). */
