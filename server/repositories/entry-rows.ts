@@ -17,12 +17,15 @@ export type EntryRow = Omit<Row, "wordbook_id" | "updated_at" | "live_key" | "la
   last_write?: Row["last_write"];
 };
 
-/** PostgreSQL formats the time, which is faster than a `Date` for each row. */
+/**
+ * PostgreSQL formats the time, which is faster than a `Date` for each row. `is_edited` searches the
+ * text of `last_write` for the key, because a JSON operator would parse every row's value.
+ */
 export const PUBLIC_COLUMNS = sql.raw(`
   id, source, source_id, headword, meaning, example, note, position, created_by, updated_by,
   to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as updated_at,
   live_key is null as is_deleted, version, conflict, replacements,
-  last_write -> 'previousText' is not null as is_edited
+  strpos(last_write::text, '"previousText":') > 0 as is_edited
 `);
 export const STORED_COLUMNS = sql`${PUBLIC_COLUMNS}, last_write`;
 
