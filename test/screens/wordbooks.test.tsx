@@ -194,6 +194,16 @@ describe("entry editor", () => {
     expect(await screen.findByText("暫定的な")).toBeOnTheScreen();
   });
 
+  test("confirms a save and stays open while its write is pending", async () => {
+    const { services } = await renderWithWordbook((id) => `/entry?wordbookId=${id}`);
+    await fillEntry("adjacent", "隣接した");
+    jest.spyOn(services.storage, "multiSet").mockReturnValue(new Promise(() => {}));
+
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Saved" })).toBeOnTheScreen();
+  });
+
   test("clears the form for the next word", async () => {
     await renderWithWordbook((id) => `/entry?wordbookId=${id}`);
     await fillEntry("adjacent", "隣接した");

@@ -22,7 +22,10 @@ type EntryEdit = {
   text: EntryText;
   /** `getBaseVersion` of the wordbook when the editor opened. Defaults to the current version. */
   baseVersion?: number;
+  onApplied?: () => void;
 };
+
+type AddOptions = { isAllOrNothing?: boolean; onApplied?: () => void };
 
 function findEntry(entries: Entry[], entryId: string) {
   return entries.find((entry) => entry.id === entryId);
@@ -32,12 +35,13 @@ function findEntry(entries: Entry[], entryId: string) {
 export function addEntries(
   wordbookId: string,
   texts: EntryText[],
-  { isAllOrNothing = false } = {},
+  { isAllOrNothing, onApplied }: AddOptions = {},
 ): AppThunk<Promise<AddStatus[]>> {
   return async (dispatch) => {
     const result = await dispatch(
       mutateWordbook<AddStatus[]>(wordbookId, {
         action: "edit_entries",
+        onApplied,
         createPlan(entries, factory) {
           const statuses = checkAdditions(entries, texts);
           if (isAllOrNothing && statuses.includes("limit")) {
@@ -55,8 +59,13 @@ export function addEntries(
   };
 }
 
-export function addEntry(wordbookId: string, text: EntryText): AppThunk<Promise<AddStatus>> {
-  return async (dispatch) => (await dispatch(addEntries(wordbookId, [text])))[0] ?? "invalid";
+export function addEntry(
+  wordbookId: string,
+  text: EntryText,
+  options?: AddOptions,
+): AppThunk<Promise<AddStatus>> {
+  return async (dispatch) =>
+    (await dispatch(addEntries(wordbookId, [text], options)))[0] ?? "invalid";
 }
 
 /** Like `addEntries`, but adds nothing when the new entries do not all fit. */
@@ -69,6 +78,7 @@ export function editEntry(wordbookId: string, edit: EntryEdit): AppThunk<Promise
   return mutateWordbook<ChangeStatus>(wordbookId, {
     action: "edit_entries",
     baseVersion: edit.baseVersion,
+    onApplied: edit.onApplied,
     createPlan(entries, factory) {
       const text = parseEntryText(edit.text);
       if (!text) return { result: "invalid" };

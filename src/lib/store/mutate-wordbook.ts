@@ -20,6 +20,8 @@ type Change<Result> = {
   action: WordbookAction;
   /** Defaults to the wordbook's current version. */
   baseVersion?: number;
+  /** Called once the store holds the change, which is before storage does. */
+  onApplied?: () => void;
   createPlan(entries: Entry[], factory: MutationFactory, baseVersion: number): MutationPlan<Result>;
 };
 
@@ -44,7 +46,9 @@ export function mutateWordbook<Result>(
 
         if (plan.mutations?.length) {
           const updated = { ...loaded, wordbook: { ...wordbook, updatedAt: now } };
-          await dispatch(commitWordbook(addMutations(updated, plan.mutations)));
+          const write = dispatch(commitWordbook(addMutations(updated, plan.mutations)));
+          change.onApplied?.();
+          await write;
         }
         return plan.result;
       }),

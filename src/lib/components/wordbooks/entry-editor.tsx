@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/src/lib/components/banner";
@@ -37,6 +38,7 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
   const [initialDraft, setInitialDraft] = useState(() => createDraft(entry ?? initialText));
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const [refusal, setRefusal] = useState<RefusalStatus>();
   const fieldsRef = useRef<EntryFieldsHandle>(null);
   const isLocked = useAppSelector(
@@ -59,7 +61,7 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
   }, [isLocked]);
 
   /** Resolves to whether the draft is saved. */
-  async function saveDraft(): Promise<boolean> {
+  async function saveDraft(onApplied?: () => void): Promise<boolean> {
     const errors = getDraftErrors(t, draft, true);
     const invalidField = TEXT_FIELDS.find((field) => errors[field]);
     if (invalidField) {
@@ -68,31 +70,34 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
       return false;
     }
 
-    const status = await (wordbook && entry ? updateEntry(wordbook, entry) : createEntry());
+    const status = await (wordbook && entry
+      ? updateEntry(wordbook, entry, onApplied)
+      : createEntry(onApplied));
     if (status === "saved" || status === "added") return true;
     setRefusal(status);
     if (status === "duplicate") fieldsRef.current?.focusField("headword");
     return false;
   }
 
-  async function updateEntry(wordbook: Wordbook, { id }: Entry) {
+  async function updateEntry(wordbook: Wordbook, { id }: Entry, onApplied?: () => void) {
     if (!isChanged) return "saved";
-    const edit = { entryId: id, text: draft, baseVersion: getBaseVersion(wordbook) };
+    const edit = { entryId: id, text: draft, baseVersion: getBaseVersion(wordbook), onApplied };
     return store.dispatch(editEntry(wordbook.id, edit));
   }
 
   /** Resolves to `undefined` when the user picks no wordbook. */
-  async function createEntry() {
+  async function createEntry(onApplied?: () => void) {
     const wordbookId = wordbook?.id ?? (await pickWordbook(draft.headword.trim()));
     if (!wordbookId) return undefined;
-    const status = await store.dispatch(addEntry(wordbookId, draft));
+    const status = await store.dispatch(addEntry(wordbookId, draft, { onApplied }));
     const name = selectWordbook(store.getState(), wordbookId)?.name ?? "";
     if (status === "added") showToast(getAdditionMessage(t, name, [status]));
     return status;
   }
 
+  /** Confirms the change at once, and closes when its write has ended. */
   async function saveAndClose() {
-    if (!(await saveDraft())) return;
+    if (!(await saveDraft(() => setIsSaved(true)))) return;
     allowLeaving();
     goBack();
   }
@@ -126,16 +131,20 @@ export function EntryEditor({ wordbook, entry, initialText }: Props) {
           {refusalMessage && refusal !== "duplicate" && (
             <Banner tone="error" message={refusalMessage} />
           )}
-          <ButtonRow>
-            {wordbook && !entry && (
-              <Button
-                variant="surface"
-                label={t("wordbooks.editor.saveAndNext")}
-                onPress={saveAndClear}
-              />
-            )}
-            <Button label={t("common.save")} onPress={saveAndClose} />
-          </ButtonRow>
+          {isSaved ? (
+            <Button icon="check" label={t("wordbooks.editor.saved")} onPress={noop} />
+          ) : (
+            <ButtonRow>
+              {wordbook && !entry && (
+                <Button
+                  variant="surface"
+                  label={t("wordbooks.editor.saveAndNext")}
+                  onPress={saveAndClear}
+                />
+              )}
+              <Button label={t("common.save")} onPress={saveAndClose} />
+            </ButtonRow>
+          )}
         </>
       }
     >
