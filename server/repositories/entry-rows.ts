@@ -19,7 +19,8 @@ export type EntryRow = Omit<Row, "wordbook_id" | "updated_at" | "live_key" | "la
 
 /**
  * PostgreSQL formats the time, which is faster than a `Date` for each row. `is_edited` searches the
- * text of `last_write` for the key, because a JSON operator would parse every row's value.
+ * text of `last_write` for the key, because a JSON operator would parse every row's value. Each
+ * write after the first sets `previousText`, so the result equals `isEdited` of `resolveUpsert`.
  */
 export const PUBLIC_COLUMNS = sql.raw(`
   id, source, source_id, headword, meaning, example, note, position, created_by, updated_by,

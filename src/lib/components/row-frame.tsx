@@ -2,6 +2,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Touchable } from "./touchable";
 
+/** A touch that turns into a scroll within this time neither highlights nor presses the row. */
+const PRESS_DELAY_MS = 50;
+
 export type RowFrameProps = {
   /** A control before the pressable area, such as a drag handle. */
   handle?: ReactNode;
@@ -37,6 +40,7 @@ export function RowFrame({
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
+          unstable_pressDelay={PRESS_DELAY_MS}
           onPress={onPress}
           onPressIn={onPressIn}
           onLongPress={onLongPress}

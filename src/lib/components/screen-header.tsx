@@ -46,6 +46,8 @@ export function ScreenHeader({
             role="heading"
             variant={isRoot ? "title" : "heading"}
             numberOfLines={1}
+            // The end tells similar titles apart, such as the groups of one level.
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={1.2}
           >
             {title}

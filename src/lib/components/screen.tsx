@@ -98,9 +98,6 @@ export const LIST_CONTENT_STYLE = {
   paddingBottom: SCREEN_MARGIN,
 };
 
-/** Makes a `FlashList` mount a screen of rows in one layout pass, instead of two rows a pass. */
-export const LIST_OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: 12 },

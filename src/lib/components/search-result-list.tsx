@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, useState } from "react";
-import { LIST_CONTENT_STYLE, LIST_OVERRIDE_PROPS } from "./screen";
+import { LIST_CONTENT_STYLE } from "./screen";
 
 /** How far beyond the viewport rows are rendered once the user has dragged the list. */
 const SCROLL_DRAW_DISTANCE = 250;
@@ -29,7 +29,8 @@ export function SearchResultList<Item>({ searchKey, ...listProps }: Props<Item>)
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      overrideProps={LIST_OVERRIDE_PROPS}
+      // By default, the first rows mount two at a time, with a layout pass for each pair.
+      overrideProps={{ initialDrawBatchSize: 12 }}
       contentContainerStyle={LIST_CONTENT_STYLE}
       {...listProps}
     />

@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   caption: { paddingHorizontal: 4 },
   frame: { flexDirection: "row", alignItems: "center", borderWidth: 1.5, borderRadius: RADIUS },
   input: { paddingHorizontal: 14 },
-  multiline: { minHeight: 76, textAlignVertical: "top" },
+  // Longer text scrolls inside the field, which keeps its caret above the keyboard.
+  multiline: { minHeight: 76, maxHeight: 180, textAlignVertical: "top" },
 });

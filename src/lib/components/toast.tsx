@@ -30,7 +30,10 @@ export function OverlayToast({ overlay }: { overlay: Overlay }) {
 
 type Props = ActiveToast & { position: { top: number } | { bottom: number } };
 
-/** Covered screens stay mounted. The zero-height view is the origin of `position`. */
+/**
+ * Covered screens stay mounted. The zero-height view is the origin of `position`. It has no props,
+ * so React Native flattens it and the toast outside its bounds receives touches.
+ */
 function FocusedToast(props: Props) {
   return (
     useIsFocused() && (

@@ -42,20 +42,20 @@ export function ToastProvider({ children }: PropsWithChildren) {
       setOverlayCounts((counts) => ({ ...counts, [overlay]: counts[overlay] + change })),
     [],
   );
-  const onHide = useCallback(() => setContent(undefined), []);
+  const hideToast = useCallback(() => setContent(undefined), []);
   const layer = overlayCounts.dialog > 0 ? "dialog" : overlayCounts.sheet > 0 ? "sheet" : "screen";
 
   useEffect(() => {
     if (!content) return;
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(onHide, content.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const timer = setTimeout(hideToast, content.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [content, onHide]);
+  }, [content, hideToast]);
 
   return (
     <ToastContext value={showToast}>
       <OverlayCountContext value={changeOverlayCount}>
-        <ActiveToastContext value={content && { ...content, layer, onHide }}>
+        <ActiveToastContext value={content && { ...content, layer, onHide: hideToast }}>
           {children}
         </ActiveToastContext>
       </OverlayCountContext>

@@ -25,11 +25,11 @@ export function SearchResults({ query }: Props) {
   const { t } = useTranslation();
   const [expandedQuery, setExpandedQuery] = useState<string>();
   const maxCount = expandedQuery === query ? MAX_RESULT_COUNT : INITIAL_RESULT_COUNT;
-  const searchEntries = useCallback(
+  const queryDictionary = useCallback(
     (dictionary: DictionaryService, text: string) => searchDictionary(dictionary, text, maxCount),
     [maxCount],
   );
-  const { result, retryQuery } = useDictionaryQuery(searchEntries, query);
+  const { result, retryQuery } = useDictionaryQuery(queryDictionary, query);
 
   if (result.status === "loading") return <LoadingState />;
   if (result.status === "error") {
@@ -50,6 +50,7 @@ export function SearchResults({ query }: Props) {
   }
 
   const searchKey = normalizeQuery(text);
+  const hasMoreResults = entries.length === INITIAL_RESULT_COUNT;
   return (
     <SearchResultList
       searchKey={searchKey}
@@ -63,7 +64,7 @@ export function SearchResults({ query }: Props) {
           isLast={index === entries.length - 1}
         />
       )}
-      onEndReached={() => setExpandedQuery(text)}
+      onEndReached={hasMoreResults ? () => setExpandedQuery(text) : undefined}
       ListFooterComponent={
         entries.length === MAX_RESULT_COUNT ? (
           <AppText variant="caption" color="textSecondary" isCentered style={styles.footnote}>

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
 import type { Entry, Wordbook } from "@/src/lib/wordbooks/wordbook";
 import { DragHandle, StaticDragHandle } from "./drag-handle";
@@ -9,9 +9,8 @@ import { ReorderableEntryList } from "./reorderable-entry-list";
 import { useEntryActions } from "./use-entry-actions";
 import { useMemberNames } from "./use-member-names";
 
-/** The least height of a row, and of everything above and below the rows. */
-const MIN_ROW_HEIGHT = 62;
-const MIN_SURROUNDING_HEIGHT = 290;
+/** Fills the screen of a large phone. */
+const INITIAL_ROW_COUNT = 10;
 
 type Props = {
   wordbook: Wordbook;
@@ -36,12 +35,7 @@ export function EntryList({
 }: Props) {
   const { moveEntry } = useEntryActions(wordbook.id);
   const { getAttribution } = useMemberNames(wordbook);
-  const { height } = useWindowDimensions();
   const isFirstFrame = useDeferredValue(false, entries.length > 0);
-  const visibleRowCount = Math.max(
-    Math.ceil((height - MIN_SURROUNDING_HEIGHT) / MIN_ROW_HEIGHT),
-    1,
-  );
   const lastIndex = entries.length - 1;
   const Handle = isFirstFrame ? StaticDragHandle : DragHandle;
 
@@ -63,7 +57,7 @@ export function EntryList({
     return (
       <View style={styles.firstFrame}>
         {header}
-        {entries.slice(0, visibleRowCount).map((item, index) => renderRow({ item, index }))}
+        {entries.slice(0, INITIAL_ROW_COUNT).map((item, index) => renderRow({ item, index }))}
       </View>
     );
   }
@@ -72,7 +66,7 @@ export function EntryList({
     <ReorderableEntryList
       data={entries}
       renderItem={renderRow}
-      initialNumToRender={visibleRowCount}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyWordbook wordbook={wordbook} />}
       pullToRefresh={pullToRefresh}

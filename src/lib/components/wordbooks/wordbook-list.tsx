@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ListCell } from "@/src/lib/components/list-cell";
-import { LIST_CONTENT_STYLE, LIST_OVERRIDE_PROPS } from "@/src/lib/components/screen";
+import { LIST_CONTENT_STYLE } from "@/src/lib/components/screen";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { loadEntries } from "@/src/lib/store/wordbook-thunks";
 import { selectNotices } from "@/src/lib/sync/notices";
@@ -31,13 +30,11 @@ export function WordbookList({ wordbooks }: Props) {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={wordbooks}
         keyExtractor={(wordbook) => wordbook.id}
-        overrideProps={LIST_OVERRIDE_PROPS}
+        windowSize={3}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        // A new wordbook is inserted at the top and must not stay scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={hasNotices && styles.notices}>
             <NoticeBanners />
