@@ -1,22 +1,27 @@
-import type { DictionaryEntry } from "@/src/lib/content/dictionary/dictionary-entry";
+import { Text } from "react-native";
+import type {
+  DictionaryEntry,
+  DictionaryLanguage,
+} from "@/src/lib/content/dictionary/dictionary-entry";
 import { convertSenseToItem, findListedSense } from "@/src/lib/content/dictionary/entry-senses";
 import { createSearchKey } from "@/src/lib/content/dictionary/search-key";
 import { parseLevel } from "@/src/lib/content/words";
-import { selectDictionaryLanguage } from "@/src/lib/store/dictionary-slice";
-import { useAppSelector } from "@/src/lib/store/hooks";
-import { AppText } from "../app-text";
+import { useColorStyles } from "@/src/lib/contexts/theme-context";
 import { Badge } from "../badge";
 import { useListCellStyle, type CellPosition } from "../list-cell";
 import { ListRow } from "../list-row";
 import { AddToWordbookButton } from "../wordbooks/add-to-wordbook-button";
-import { useOpenEntry } from "./use-open-entry";
 
-type Props = CellPosition & { entry: DictionaryEntry; searchKey: string };
+type Props = CellPosition & {
+  entry: DictionaryEntry;
+  searchKey: string;
+  language: DictionaryLanguage;
+  onPress: (headword: string) => void;
+};
 
-export function ResultRow({ entry, searchKey, isFirst, isLast }: Props) {
+export function ResultRow({ entry, searchKey, language, isFirst, isLast, onPress }: Props) {
   const cellStyle = useListCellStyle({ isFirst, isLast });
-  const openEntry = useOpenEntry();
-  const language = useAppSelector(selectDictionaryLanguage);
+  const colorStyles = useColorStyles();
   const { headword, toeicWordId = "" } = entry;
   const sense = findListedSense(entry, language, searchKey);
   const level = parseLevel(toeicWordId);
@@ -26,9 +31,7 @@ export function ResultRow({ entry, searchKey, isFirst, isLast }: Props) {
     <ListRow
       title={
         <>
-          <AppText variant="label" color="primary">
-            {headword.slice(0, prefixLength)}
-          </AppText>
+          <Text style={colorStyles.text.primary}>{headword.slice(0, prefixLength)}</Text>
           {headword.slice(prefixLength)}
         </>
       }
@@ -36,7 +39,7 @@ export function ResultRow({ entry, searchKey, isFirst, isLast }: Props) {
       subtitleLineCount={2}
       detail={level && <Badge label={String(level)} />}
       trailing={sense && <AddToWordbookButton item={convertSenseToItem(entry, sense)} />}
-      onPress={() => openEntry(headword)}
+      onPress={() => onPress(headword)}
       style={cellStyle}
     />
   );

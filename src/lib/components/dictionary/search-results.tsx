@@ -7,6 +7,8 @@ import {
   searchDictionary,
 } from "@/src/lib/content/dictionary/search-dictionary";
 import type { DictionaryService } from "@/src/lib/services/dictionary";
+import { selectDictionaryLanguage } from "@/src/lib/store/dictionary-slice";
+import { useAppSelector } from "@/src/lib/store/hooks";
 import { AppText } from "../app-text";
 import { ErrorState } from "../error-state";
 import { LoadingState } from "../loading-state";
@@ -15,6 +17,7 @@ import { MissingWord } from "./missing-word";
 import { ResultRow } from "./result-row";
 import { ScrollableBody } from "../scrollable-body";
 import { useDictionaryQuery } from "./use-dictionary-query";
+import { useOpenEntry } from "./use-open-entry";
 
 /** A keystroke reads one screen of entries. The rest follow when the list nears its end. */
 const INITIAL_RESULT_COUNT = 10;
@@ -23,6 +26,8 @@ type Props = { query: string };
 
 export function SearchResults({ query }: Props) {
   const { t } = useTranslation();
+  const openEntry = useOpenEntry();
+  const language = useAppSelector(selectDictionaryLanguage);
   const [expandedQuery, setExpandedQuery] = useState<string>();
   const maxCount = expandedQuery === query ? MAX_RESULT_COUNT : INITIAL_RESULT_COUNT;
   const queryDictionary = useCallback(
@@ -60,6 +65,8 @@ export function SearchResults({ query }: Props) {
         <ResultRow
           entry={item}
           searchKey={searchKey}
+          language={language}
+          onPress={openEntry}
           isFirst={index === 0}
           isLast={index === entries.length - 1}
         />
