@@ -1,13 +1,26 @@
+import { memoize } from "es-toolkit";
 import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { cacheSuccess } from "@/src/lib/cache-success";
-import type { DictionaryService } from "@/src/lib/services/dictionary";
+import { createLock } from "@/src/lib/persistence/lock";
+import type { DictionaryService, SqlValue } from "@/src/lib/services/dictionary";
 
 export function createDictionaryService(): DictionaryService {
   const getDatabase = cacheSuccess(openDictionary);
+  // Reusing a statement saves two of a query's five calls into the native module.
+  const getStatementLoader = memoize((sql: string) =>
+    cacheSuccess(async () => (await getDatabase()).prepareAsync(sql)),
+  );
+  // A statement has one cursor, which a second query would take over.
+  const runExclusively = createLock();
+
   return {
-    queryRows: async (sql, parameters) => (await getDatabase()).getAllAsync(sql, parameters),
+    queryRows: <Row>(sql: string, parameters: SqlValue[]) =>
+      runExclusively(async () => {
+        const statement = await getStatementLoader(sql)();
+        return (await statement.executeAsync<Row>(parameters)).getAllAsync();
+      }),
   };
 }
 
