@@ -47,23 +47,24 @@ export function QuizQuestion({ run, question }: Props) {
   }
 
   function renderFooter() {
-    if (answer) {
-      return (
-        <AnswerFeedback
-          item={question.item}
-          isCorrect={answer.isCorrect}
-          isLastQuestion={run.index === run.questions.length - 1}
-          onNext={() => dispatch(advanceQuiz())}
-        />
-      );
-    }
-    if (type === TYPING_TEST) return <TypingForm onAnswer={submitAnswer} />;
+    if (!answer && type === TYPING_TEST) return <TypingForm onAnswer={submitAnswer} />;
+    const isLastQuestion = run.index === run.questions.length - 1;
     return (
-      <Button
-        variant="plain"
-        label={t("quiz.run.skip")}
-        onPress={() => submitAnswer({ kind: "skip" })}
-      />
+      <>
+        {answer && <AnswerFeedback item={question.item} isCorrect={answer.isCorrect} />}
+        {answer ? (
+          <Button
+            label={t(isLastQuestion ? "quiz.run.seeResult" : "quiz.run.next")}
+            onPress={() => dispatch(advanceQuiz())}
+          />
+        ) : (
+          <Button
+            variant="plain"
+            label={t("quiz.run.skip")}
+            onPress={() => submitAnswer({ kind: "skip" })}
+          />
+        )}
+      </>
     );
   }
 
