@@ -17,12 +17,19 @@ function renderWithDictionary(queryRows) {
   return renderApp({ route: "/dictionary", services });
 }
 
-test("does not open the dictionary before the first search", async () => {
+test("does not open the dictionary at start-up", async () => {
   const queryRows = jest.fn();
-  await renderWithDictionary(queryRows);
+  await renderApp({ services: createFakeServices({ dictionary: { queryRows } }) });
+  await screen.findByRole("tab", { name: "Dictionary" });
 
-  expect(await screen.findByText("About 40,000 words, offline")).toBeVisible();
   expect(queryRows).not.toHaveBeenCalled();
+});
+
+test("hides the preloaded rows while the field is empty", async () => {
+  await renderApp({ route: "/dictionary" });
+  await screen.findByText("すべての", { includeHiddenElements: true });
+
+  expect(screen.queryByText("すべての")).toBeNull();
 });
 
 test("replaces meanings with definitions when English-English is chosen", async () => {
@@ -55,9 +62,10 @@ test("keeps the newer result when an older one arrives late", async () => {
 });
 
 test("shows results when a failed search is retried", async () => {
-  await renderWithDictionary(
-    jest.fn(realDictionary.queryRows).mockRejectedValueOnce(new Error("ENOSPC")),
-  );
+  const queryRows = jest.fn(realDictionary.queryRows);
+  await renderWithDictionary(queryRows);
+  await screen.findByText("About 40,000 words, offline");
+  queryRows.mockRejectedValueOnce(new Error("ENOSPC"));
   await typeQuery("umbrella");
 
   await pressControl("Retry");

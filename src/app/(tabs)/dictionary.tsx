@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LanguageToggle } from "@/src/lib/components/dictionary/language-toggle";
-import { RecentSearches } from "@/src/lib/components/dictionary/recent-searches";
-import { SearchResults } from "@/src/lib/components/dictionary/search-results";
+import { SearchBody } from "@/src/lib/components/dictionary/search-body";
 import { Screen } from "@/src/lib/components/screen";
 import { SearchField } from "@/src/lib/components/search-field";
-import { normalizeQuery } from "@/src/lib/content/dictionary/search-dictionary";
 
 export default function DictionaryRoute() {
   const { t } = useTranslation();
@@ -24,7 +22,7 @@ export default function DictionaryRoute() {
         </>
       }
     >
-      {normalizeQuery(query) === "" ? <RecentSearches /> : <SearchResults query={query} />}
+      <SearchBody query={query} />
     </Screen>
   );
 }

@@ -1,12 +1,7 @@
-import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  MAX_RESULT_COUNT,
-  normalizeQuery,
-  searchDictionary,
-} from "@/src/lib/content/dictionary/search-dictionary";
-import type { DictionaryService } from "@/src/lib/services/dictionary";
+import type { DictionaryEntry } from "@/src/lib/content/dictionary/dictionary-entry";
+import { MAX_RESULT_COUNT, normalizeQuery } from "@/src/lib/content/dictionary/search-dictionary";
 import { selectDictionaryLanguage } from "@/src/lib/store/dictionary-slice";
 import { useAppSelector } from "@/src/lib/store/hooks";
 import { AppText } from "../app-text";
@@ -16,31 +11,25 @@ import { SearchResultList } from "../search-result-list";
 import { MissingWord } from "./missing-word";
 import { ResultRow } from "./result-row";
 import { ScrollableBody } from "../scrollable-body";
-import { useDictionaryQuery } from "./use-dictionary-query";
+import type { QueryResult } from "./use-dictionary-query";
 import { useOpenEntry } from "./use-open-entry";
 
-/** A keystroke reads one screen of entries. The rest follow when the list nears its end. */
-const INITIAL_RESULT_COUNT = 10;
+type Props = {
+  result: QueryResult<DictionaryEntry[]>;
+  onRetry: () => void;
+  onEndReached?: () => void;
+};
 
-type Props = { query: string };
-
-export function SearchResults({ query }: Props) {
+export function SearchResults({ result, onRetry, onEndReached }: Props) {
   const { t } = useTranslation();
   const openEntry = useOpenEntry();
   const language = useAppSelector(selectDictionaryLanguage);
-  const [expandedQuery, setExpandedQuery] = useState<string>();
-  const maxCount = expandedQuery === query ? MAX_RESULT_COUNT : INITIAL_RESULT_COUNT;
-  const queryDictionary = useCallback(
-    (dictionary: DictionaryService, text: string) => searchDictionary(dictionary, text, maxCount),
-    [maxCount],
-  );
-  const { result, retryQuery } = useDictionaryQuery(queryDictionary, query);
 
   if (result.status === "loading") return <LoadingState />;
   if (result.status === "error") {
     return (
       <ScrollableBody>
-        <ErrorState message={t("dictionary.openFailed")} onRetry={retryQuery} />
+        <ErrorState message={t("dictionary.openFailed")} onRetry={onRetry} />
       </ScrollableBody>
     );
   }
@@ -55,7 +44,6 @@ export function SearchResults({ query }: Props) {
   }
 
   const searchKey = normalizeQuery(text);
-  const hasMoreResults = entries.length === INITIAL_RESULT_COUNT;
   return (
     <SearchResultList
       searchKey={searchKey}
@@ -71,7 +59,7 @@ export function SearchResults({ query }: Props) {
           isLast={index === entries.length - 1}
         />
       )}
-      onEndReached={hasMoreResults ? () => setExpandedQuery(text) : undefined}
+      onEndReached={onEndReached}
       ListFooterComponent={
         entries.length === MAX_RESULT_COUNT ? (
           <AppText variant="caption" color="textSecondary" isCentered style={styles.footnote}>

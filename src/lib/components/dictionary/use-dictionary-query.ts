@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DictionaryService } from "@/src/lib/services/dictionary";
 
-type QueryResult<Data> =
+export type QueryResult<Data> =
   { status: "loading" } | { status: "error" } | { status: "loaded"; text: string; data: Data };
 
 /**
