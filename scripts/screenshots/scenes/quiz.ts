@@ -1,7 +1,9 @@
-import { findGroup } from "@/src/lib/content/words";
+import { millisecondsInWeek } from "date-fns/constants";
+import { findGroup, getLevelGroups, GROUP_SIZE } from "@/src/lib/content/words";
 import { updateSettings, type Settings } from "@/src/lib/store/settings-slice";
 import { getButton } from "@/test/support/browser/locators";
 import { seedStudyHistory } from "@/test/support/seed-study-history";
+import { createGroupSource, takeTest } from "@/test/support/study-device";
 import type { Scene, SceneContext } from "../scene";
 import { pressButton } from "../scene-steps";
 
@@ -100,5 +102,21 @@ export const scenes: Scene[] = [
     interact: (context) => finishTest(context, []),
   },
   { name: "review-setup", route: "/test/setup?scope=review&id=today", seed: seedStudyHistory },
+  {
+    name: "review-result",
+    route: "/test/setup?scope=review&id=today",
+    seed(store, { system }) {
+      system.advanceTime(-millisecondsInWeek);
+      for (const group of getLevelGroups(600).slice(0, 2))
+        takeTest(store, createGroupSource(group));
+    },
+    async interact(context) {
+      await startTest(context);
+      for (let index = 0; index < GROUP_SIZE; index += 1) {
+        await pressButton("quiz.run.skip")(context);
+        await pressButton(index < GROUP_SIZE - 1 ? "quiz.run.next" : "quiz.run.seeResult")(context);
+      }
+    },
+  },
   { name: "review-nothing-due", route: "/test/setup?scope=review&id=today" },
 ];
