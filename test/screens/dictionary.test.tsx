@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { addRecentHeadword } from "@/src/lib/store/dictionary-slice";
+import { updateSettings } from "@/src/lib/store/settings-slice";
 import { createWordbook } from "@/src/lib/store/wordbook-thunks";
 import { createFakeDictionary } from "@/test/fakes/dictionary";
 import { createFakeServices } from "@/test/fakes/services";
@@ -19,8 +20,11 @@ function renderWithDictionary(queryRows) {
 
 test("does not open the dictionary at start-up", async () => {
   const queryRows = jest.fn();
-  await renderApp({ services: createFakeServices({ dictionary: { queryRows } }) });
-  await screen.findByRole("tab", { name: "Dictionary" });
+  await renderApp({
+    services: createFakeServices({ dictionary: { queryRows } }),
+    seed: (store) => store.dispatch(updateSettings({ hasChosenTarget: true })),
+  });
+  await screen.findByRole("tab", { name: /Dictionary/ });
 
   expect(queryRows).not.toHaveBeenCalled();
 });
