@@ -3,6 +3,7 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { ANIMATION_DURATION_MS } from "@/src/lib/theme/metrics";
 import { AppText } from "./app-text";
+import { RowFrame } from "./row-frame";
 import { Touchable } from "./touchable";
 
 type Props = {
@@ -25,42 +26,35 @@ export function SwitchRow({ label, description, isOn, onChange }: Props) {
       accessibilityHint={description}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
     >
-      <View style={styles.text}>
-        <AppText variant={description ? "label" : "body"}>{label}</AppText>
-        {!!description && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      <View style={[styles.track, { backgroundColor: isOn ? palette.primary : palette.track }]}>
-        <Animated.View
-          style={[
-            styles.thumb,
-            {
-              backgroundColor: isOn ? palette.onPrimary : palette.textSecondary,
-              transform: [{ translateX: isOn ? 20 : 0 }],
-              transitionProperty: "transform",
-              transitionDuration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
-            },
-          ]}
-        />
-      </View>
+      <RowFrame>
+        <View style={styles.text}>
+          <AppText variant={description ? "label" : "body"}>{label}</AppText>
+          {!!description && (
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          )}
+        </View>
+        <View style={[styles.track, { backgroundColor: isOn ? palette.primary : palette.track }]}>
+          <Animated.View
+            style={[
+              styles.thumb,
+              {
+                backgroundColor: isOn ? palette.onPrimary : palette.textSecondary,
+                transform: [{ translateX: isOn ? 20 : 0 }],
+                transitionProperty: "transform",
+                transitionDuration: isMotionReduced ? 0 : ANIMATION_DURATION_MS,
+              },
+            ]}
+          />
+        </View>
+      </RowFrame>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-  },
   text: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: 14 },
   thumb: { width: 22, height: 22, borderRadius: 11 },

@@ -1,16 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { RequestDialog } from "@/src/lib/components/account/request-dialog";
 import { Banner } from "@/src/lib/components/banner";
+import type { IconName } from "@/src/lib/components/icon";
 import { useToast } from "@/src/lib/contexts/toast-context";
-import { useAppDispatch } from "@/src/lib/store/hooks";
-import {
-  deleteWordbook,
-  deleteWordbookForEveryone,
-  removeCloudCopy,
-} from "@/src/lib/sync/remove-wordbook";
+import type { RequestResult } from "@/src/lib/sync/api-client";
 import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
 
 export type RemovalType = "delete" | "remove" | "deleteForEveryone" | "leave";
+
+export const REMOVAL_ICONS: Record<RemovalType, IconName> = {
+  delete: "trash-can-outline",
+  remove: "cellphone-remove",
+  deleteForEveryone: "trash-can-outline",
+  leave: "exit-to-app",
+};
 
 export function getRemovalTypes(wordbook: Wordbook): RemovalType[] {
   if (!wordbook.cloud) return ["delete"];
@@ -18,22 +21,27 @@ export function getRemovalTypes(wordbook: Wordbook): RemovalType[] {
 }
 
 type Props = {
-  wordbook: Wordbook;
+  name: string;
   type: RemovalType;
+  /** Replaces the standard message of `type`. */
+  message?: string;
+  hasUnsentChanges?: boolean;
+  sendRequest: () => Promise<RequestResult>;
   onRemoved?: () => void;
   onClose: () => void;
 };
 
-export function RemovalDialog({ wordbook, type, onRemoved, onClose }: Props) {
+export function RemovalDialog({
+  name,
+  type,
+  message,
+  hasUnsentChanges,
+  sendRequest,
+  onRemoved,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { id, name, cloud, pendingCount } = wordbook;
-
-  function getRemovalThunk() {
-    if (type === "deleteForEveryone" && cloud) return deleteWordbookForEveryone(cloud.cloudId);
-    return type === "remove" ? removeCloudCopy(id) : deleteWordbook(id);
-  }
 
   function handleRemoval() {
     showToast(t(`wordbooks.removal.${type}.done`, { name }));
@@ -44,13 +52,13 @@ export function RemovalDialog({ wordbook, type, onRemoved, onClose }: Props) {
     <RequestDialog
       isDestructive
       title={t(`wordbooks.removal.${type}.title`, { name })}
-      message={t(`wordbooks.removal.${type}.message`)}
+      message={message ?? t(`wordbooks.removal.${type}.message`)}
       confirmLabel={t(`wordbooks.removal.${type}.label`)}
-      sendRequest={() => dispatch(getRemovalThunk())}
+      sendRequest={sendRequest}
       onSuccess={handleRemoval}
       onClose={onClose}
     >
-      {pendingCount > 0 && type !== "deleteForEveryone" && (
+      {hasUnsentChanges && type !== "deleteForEveryone" && (
         <Banner tone="warning" message={t("wordbooks.removal.unsent")} />
       )}
     </RequestDialog>

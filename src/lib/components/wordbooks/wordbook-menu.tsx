@@ -1,25 +1,27 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { IconName } from "@/src/lib/components/icon";
 import { MenuSheet } from "@/src/lib/components/menu-sheet";
 import { useToast } from "@/src/lib/contexts/toast-context";
 import { useAppDispatch, useAppSelector } from "@/src/lib/store/hooks";
 import { selectIsSignedIn } from "@/src/lib/store/session-slice";
 import { renameWordbook } from "@/src/lib/store/wordbook-thunks";
+import {
+  deleteWordbook,
+  deleteWordbookForEveryone,
+  removeCloudCopy,
+} from "@/src/lib/sync/remove-wordbook";
 import { syncWordbook } from "@/src/lib/sync/sync-wordbook";
 import { useExportWordbook } from "@/src/lib/wordbooks/export/use-export-wordbook";
 import { isWordbookActionAllowed, type Wordbook } from "@/src/lib/wordbooks/wordbook";
-import { getRemovalTypes, RemovalDialog, type RemovalType } from "./removal-dialog";
+import { getRemovalTypes, REMOVAL_ICONS, RemovalDialog, type RemovalType } from "./removal-dialog";
 import { getRefusalMessage } from "./wordbook-messages";
 import { WordbookNameDialog } from "./wordbook-name-dialog";
 
-const REMOVAL_ICONS: Record<RemovalType, IconName> = {
-  delete: "trash-can-outline",
-  remove: "cellphone-remove",
-  deleteForEveryone: "trash-can-outline",
-  leave: "exit-to-app",
-};
+function createRemovalThunk({ id, cloud }: Wordbook, type: RemovalType) {
+  if (type === "deleteForEveryone" && cloud) return deleteWordbookForEveryone(cloud.cloudId);
+  return type === "remove" ? removeCloudCopy(id) : deleteWordbook(id);
+}
 
 type Props = { wordbook: Wordbook; isOpen: boolean; onClose: () => void; onRemoved?: () => void };
 
@@ -91,8 +93,10 @@ export function WordbookMenu({ wordbook, isOpen, onClose, onRemoved }: Props) {
       )}
       {dialog && dialog !== "rename" && (
         <RemovalDialog
-          wordbook={wordbook}
+          name={name}
           type={dialog}
+          hasUnsentChanges={wordbook.pendingCount > 0}
+          sendRequest={() => dispatch(createRemovalThunk(wordbook, dialog))}
           onRemoved={onRemoved}
           onClose={() => setDialog(undefined)}
         />
