@@ -9,7 +9,14 @@ import {
 } from "@/test/support/seed-wordbooks";
 import type { Seed } from "@/test/support/seed-storage";
 import type { Scene } from "../scene";
-import { createScene, fillField, pressButton, pressText, type Step } from "../scene-steps";
+import {
+  createScene,
+  fillField,
+  pressButton,
+  pressText,
+  waitForText,
+  type Step,
+} from "../scene-steps";
 
 const LONG_NAME = "Part 7 長文読解で間違えた単語とビジネス頻出の言い換え表現まとめ";
 const LONG_TEXT = {
@@ -88,6 +95,10 @@ const openLockedEditor: Step = async ({ page, launchApp }) => {
   await launchApp(`/entry?wordbookId=${page.url().split("/").at(-1)}`);
 };
 
+/** Keeps every later write of the preview's storage pending. */
+const holdWrites: Step = ({ page }) =>
+  page.evaluate('void Object.defineProperty(IDBTransaction.prototype, "oncomplete", { set() {} })');
+
 export const scenes: Scene[] = [
   createListScene("list-empty"),
   createListScene("list", async (store, services) => {
@@ -156,6 +167,16 @@ export const scenes: Scene[] = [
     openEditor,
     fillField("wordbooks.editor.field.example", "long ".repeat(220)),
     save,
+  ),
+  createListScene(
+    "editor-saved",
+    seedLibrary,
+    openWeak,
+    openEditor,
+    ...fillEntry,
+    holdWrites,
+    save,
+    waitForText("wordbooks.editor.saved"),
   ),
   createListScene("editor-full", seedFullWordbook, openWeak, openEditor, ...fillEntry, save),
   createScene("editor-picker", "/entry", seedOwner, ...fillEntry, save),
